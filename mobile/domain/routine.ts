@@ -1,0 +1,56 @@
+import { z } from 'zod'
+
+import { customDurationSchema, type ExerciseMap } from '@/mobile/domain/exercise'
+import { generatorSettingsSchema } from '@/mobile/domain/generator-settings'
+import { nameSchema } from '@/mobile/domain/name'
+
+export const stepSchema = z.object({
+  /** Zero-based index in `Routine.steps`. */
+  order: z.int().min(0),
+  /** Null for a rest. The id of a deleted custom exercise remains here. */
+  exerciseId: z.string().nullable(),
+  phase: z.enum(['warmup', 'main', 'cooldown', 'rest']),
+  durationSec: z.int().positive(),
+  customDurationSec: customDurationSchema.nullable(),
+  /** One-based. A rest has the round of the step before it. */
+  round: z.int().min(1),
+})
+
+export const routineSchema = z.object({
+  id: z.string().min(1),
+  name: nameSchema.nullable(),
+  settings: generatorSettingsSchema,
+  steps: z.array(stepSchema),
+  totalSec: z.int().min(0),
+  saved: z.boolean(),
+  createdAt: z.iso.datetime({ offset: true }),
+})
+
+export type Step = z.infer<typeof stepSchema>
+export type Phase = Step['phase']
+export type Routine = z.infer<typeof routineSchema>
+
+export function isWorkStep(step: Pick<Step, 'phase'>): boolean {
+  return step.phase !== 'rest'
+}
+
+export function getStepDurationSec(step: Step): number {
+  return step.customDurationSec ?? step.durationSec
+}
+
+export function sumStepDurations(steps: readonly Step[]): number {
+  return steps.reduce((totalSec, step) => totalSec + getStepDurationSec(step), 0)
+}
+
+/** True for a work step whose custom exercise was deleted. */
+export function isRemovedStep(step: Step, exercises: ExerciseMap): boolean {
+  return step.exerciseId !== null && !exercises.has(step.exerciseId)
+}
+
+/** Omits each removed step and the rest after it. The remaining steps keep their `order`. */
+export function getPlayableSteps(steps: readonly Step[], exercises: ExerciseMap): Step[] {
+  return steps.filter((step, index) => {
+    const workStep = isWorkStep(step) ? step : steps[index - 1]
+    return workStep === undefined || !isRemovedStep(workStep, exercises)
+  })
+}
