@@ -1,0 +1,13 @@
+/** Returns `items[index]`, and throws a RangeError when `index` is out of range. */
+export function getItemAt<Item>(items: readonly Item[], index: number): Item {
+  const item = items[index]
+  if (item === undefined) throw new RangeError(`index ${index} is out of range for length ${items.length}`)
+  return item
+}
+
+/** Returns every item that has the lowest cost, in the order of `items`. */
+export function filterLowestCost<Item>(items: readonly Item[], getCost: (item: Item) => number): Item[] {
+  const costs = items.map(getCost)
+  const lowestCost = Math.min(...costs)
+  return items.filter((_, index) => costs[index] === lowestCost)
+}

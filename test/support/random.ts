@@ -1,0 +1,8 @@
+import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64'
+import { mersenne } from 'pure-rand/generator/mersenne'
+
+/** Returns a deterministic source of numbers in [0, 1). Consecutive seeds give uncorrelated sequences. */
+export function createSeededRandom(seed: number): () => number {
+  const generator = mersenne(seed)
+  return () => uniformFloat64(generator)
+}
