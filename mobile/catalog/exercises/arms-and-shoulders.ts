@@ -87,20 +87,6 @@ export const armAndShoulderExercises = [
     ],
   }),
   defineExercise({
-    id: 'lateral-arm-pulse',
-    name: 'Lateral Arm Pulse',
-    focusAreas: ['shoulders'],
-    difficulty: 1,
-    movementPattern: 'arm_raise',
-    posture: 'standing',
-    maxRecommendedSec: 60,
-    cues: [
-      'Stretch your arms out to the sides, palms down.',
-      'Pulse them up and down in a small, quick motion.',
-      'Keep your neck long rather than shrugging.',
-    ],
-  }),
-  defineExercise({
     id: 'pike-push-up',
     name: 'Pike Push-Up',
     focusAreas: ['shoulders', 'arms'],

@@ -86,20 +86,6 @@ export const backExercises = [
     ],
   }),
   defineExercise({
-    id: 'prone-w-raise',
-    name: 'Prone W Raise',
-    focusAreas: ['back', 'shoulders'],
-    difficulty: 1,
-    movementPattern: 'pull',
-    posture: 'floor',
-    maxRecommendedSec: 60,
-    cues: [
-      'Lie face down with your elbows bent into a W.',
-      'Lift your hands and elbows off the floor together.',
-      'Draw your shoulders down rather than shrugging.',
-    ],
-  }),
-  defineExercise({
     id: 'wall-angel',
     name: 'Wall Angel',
     focusAreas: ['back', 'shoulders'],
@@ -153,20 +139,6 @@ export const backExercises = [
       'Reach both arms overhead in a wide V.',
       'Pull your elbows down to your ribs with tension.',
       'Keep your head back instead of poking it forward.',
-    ],
-  }),
-  defineExercise({
-    id: 'wall-elbow-press',
-    name: 'Wall Elbow Press',
-    focusAreas: ['back', 'shoulders'],
-    difficulty: 1,
-    movementPattern: 'pull',
-    posture: 'standing',
-    maxRecommendedSec: 60,
-    cues: [
-      'Lean back on a wall with your elbows out wide.',
-      'Drive your elbows back to lift your body off it.',
-      'Stay straight rather than pushing your hips out.',
     ],
   }),
   defineExercise({

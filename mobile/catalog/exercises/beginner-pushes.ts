@@ -45,20 +45,6 @@ export const beginnerPushes = [
     ],
   }),
   defineExercise({
-    id: 'wall-push-off',
-    name: 'Wall Push-Off',
-    focusAreas: ['chest', 'arms', 'shoulders'],
-    difficulty: 1,
-    movementPattern: 'push',
-    posture: 'standing',
-    maxRecommendedSec: 60,
-    cues: [
-      'Lean on a wall with your hands at chest height.',
-      'Lower, then press so fast that your hands lift off.',
-      'Catch yourself with soft elbows, never locked.',
-    ],
-  }),
-  defineExercise({
     id: 'tabletop-push-up',
     name: 'Tabletop Push-Up',
     focusAreas: ['chest', 'arms'],

@@ -227,21 +227,6 @@ export const coreExercises = [
     ],
   }),
   defineExercise({
-    id: 'side-lying-oblique-crunch',
-    name: 'Side-Lying Oblique Crunch',
-    focusAreas: ['core'],
-    difficulty: 2,
-    movementPattern: 'trunk_flexion',
-    posture: 'floor',
-    maxRecommendedSec: 80,
-    isPerSide: true,
-    cues: [
-      'Lie on your side with your top hand by your head.',
-      'Lift your legs and shoulder toward each other.',
-      'Squeeze your waist instead of bending your neck.',
-    ],
-  }),
-  defineExercise({
     id: 'v-up',
     name: 'V-Up',
     focusAreas: ['core'],

@@ -221,21 +221,6 @@ export const hipExercises = [
     ],
   }),
   defineExercise({
-    id: 'rainbow-kick',
-    name: 'Rainbow Kick',
-    focusAreas: ['glutes'],
-    difficulty: 2,
-    movementPattern: 'leg_lift',
-    posture: 'floor',
-    maxRecommendedSec: 80,
-    isPerSide: true,
-    cues: [
-      'From all fours, stretch one leg out behind you.',
-      'Arc it up and over, tapping the floor on each side.',
-      'Keep your elbows straight and your trunk still.',
-    ],
-  }),
-  defineExercise({
     id: 'single-leg-deadlift',
     name: 'Single-Leg Deadlift',
     focusAreas: ['glutes', 'legs', 'back'],
@@ -263,20 +248,6 @@ export const hipExercises = [
       'Stand on one leg and reach your arms overhead.',
       'Tip until your arms and back leg are level, and hold.',
       "Don't lock your standing knee.",
-    ],
-  }),
-  defineExercise({
-    id: 'bridge-push-up',
-    name: 'Bridge Push-Up',
-    focusAreas: ['back', 'shoulders', 'glutes'],
-    difficulty: 3,
-    movementPattern: 'bridge',
-    posture: 'floor',
-    maxRecommendedSec: 30,
-    cues: [
-      'Lie back with bent knees, hands beside your ears.',
-      'Press up into a full arch, then lower slowly.',
-      'Never rest your weight on your head.',
     ],
   }),
 ]

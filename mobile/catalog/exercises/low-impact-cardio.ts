@@ -287,19 +287,4 @@ export const lowImpactCardioExercises = [
       "Don't let your seat drag toward the floor.",
     ],
   }),
-  defineExercise({
-    id: 'kick-through',
-    name: 'Kick-Through',
-    focusAreas: ['core', 'shoulders', 'legs'],
-    difficulty: 3,
-    movementPattern: 'rotation',
-    posture: 'floor',
-    maxRecommendedSec: 45,
-    isCardio: true,
-    cues: [
-      'Start on your hands and toes with your knees bent.',
-      'Lift a hand and kick the opposite leg through.',
-      'Alternate sides, keeping your hips off the floor.',
-    ],
-  }),
 ]

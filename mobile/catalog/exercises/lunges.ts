@@ -103,21 +103,6 @@ export const lunges = [
     ],
   }),
   defineExercise({
-    id: 'pendulum-lunge',
-    name: 'Pendulum Lunge',
-    focusAreas: ['legs', 'glutes'],
-    difficulty: 2,
-    movementPattern: 'lunge',
-    posture: 'standing',
-    maxRecommendedSec: 80,
-    isPerSide: true,
-    cues: [
-      'Keep one foot planted the whole time.',
-      'Lunge forward, then swing that leg into a back lunge.',
-      'Pass through the middle without rushing.',
-    ],
-  }),
-  defineExercise({
     id: 'lunge-hold',
     name: 'Lunge Hold',
     focusAreas: ['legs', 'glutes'],

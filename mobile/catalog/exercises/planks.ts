@@ -186,20 +186,6 @@ export const planks = [
     ],
   }),
   defineExercise({
-    id: 'plank-saw',
-    name: 'Plank Saw',
-    focusAreas: ['core', 'shoulders'],
-    difficulty: 2,
-    movementPattern: 'plank',
-    posture: 'floor',
-    maxRecommendedSec: 50,
-    cues: [
-      'Take a forearm plank, high on your toes.',
-      'Glide your whole body forward and back.',
-      'Shorten the slide if your lower back dips.',
-    ],
-  }),
-  defineExercise({
     id: 'side-plank-hip-dip',
     name: 'Side Plank Hip Dip',
     focusAreas: ['core', 'glutes'],

@@ -173,20 +173,6 @@ export const squats = [
     ],
   }),
   defineExercise({
-    id: 'kneel-to-squat',
-    name: 'Kneel to Squat',
-    focusAreas: ['legs', 'glutes'],
-    difficulty: 2,
-    movementPattern: 'squat',
-    posture: 'standing',
-    maxRecommendedSec: 60,
-    cues: [
-      'Start in a low squat with your hands at your chest.',
-      'Step down onto each knee, then back to your feet.',
-      'Place your knees softly and stay low.',
-    ],
-  }),
-  defineExercise({
     id: 'reverse-nordic-curl',
     name: 'Reverse Nordic Curl',
     focusAreas: ['legs', 'core'],
@@ -228,20 +214,6 @@ export const squats = [
       'Balance on one leg with the other bent behind you.',
       'Reach forward and lower your back knee near the floor.',
       "Don't push off with your back foot.",
-    ],
-  }),
-  defineExercise({
-    id: 'sissy-squat',
-    name: 'Sissy Squat',
-    focusAreas: ['legs'],
-    difficulty: 3,
-    movementPattern: 'squat',
-    posture: 'standing',
-    maxRecommendedSec: 40,
-    cues: [
-      'Rise onto your toes with one hand on a wall.',
-      'Push your knees forward as you lean back.',
-      'Keep your hips straight, and stop if your knees hurt.',
     ],
   }),
 ]
