@@ -181,7 +181,7 @@ export const planks = [
     maxRecommendedSec: 45,
     cues: [
       'Sit with straight legs and your hands behind you.',
-      'Lift your hips into a straight line and hold.',
+      'Press up until you are straight from chest to heels.',
       "Don't let your head fall back.",
     ],
   }),

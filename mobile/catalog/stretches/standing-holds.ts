@@ -245,7 +245,7 @@ export const standingHoldStretches = [
     posture: 'standing',
     defaultSec: 30,
     cues: [
-      'Stand with your feet under your hips.',
+      'Stand with your feet parallel and breathe out.',
       'Fold over and let your head and arms hang.',
       "Bend your knees as needed, and don't bounce.",
     ],
