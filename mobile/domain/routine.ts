@@ -1,3 +1,4 @@
+import { dropRightWhile, uniq } from 'es-toolkit'
 import { z } from 'zod'
 
 import { customDurationSchema, type ExerciseMap } from '@/mobile/domain/exercise'
@@ -47,10 +48,19 @@ export function isRemovedStep(step: Step, exercises: ExerciseMap): boolean {
   return step.exerciseId !== null && !exercises.has(step.exerciseId)
 }
 
-/** Omits each removed step and the rest after it. The remaining steps keep their `order`. */
+/**
+ * Omits each removed step and the rest after it, and any rest that no work step precedes or follows.
+ * The remaining steps keep their `order`.
+ */
 export function getPlayableSteps(steps: readonly Step[], exercises: ExerciseMap): Step[] {
-  return steps.filter((step, index) => {
+  const playableSteps = steps.filter((step, index) => {
     const workStep = isWorkStep(step) ? step : steps[index - 1]
-    return workStep === undefined || !isRemovedStep(workStep, exercises)
+    return workStep !== undefined && isWorkStep(workStep) && !isRemovedStep(workStep, exercises)
   })
+  return dropRightWhile(playableSteps, step => !isWorkStep(step))
+}
+
+/** The distinct exercise ids of `steps`, in play order. */
+export function listExerciseIds(steps: readonly Step[]): string[] {
+  return uniq(steps.flatMap(step => step.exerciseId ?? []))
 }
