@@ -1,0 +1,3 @@
+import { router } from '@/mobile/api/trpc'
+
+export const watchRouter = router({})

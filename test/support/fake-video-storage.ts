@@ -1,0 +1,5 @@
+import type { VideoStoragePort } from '@/mobile/ports/video-storage'
+
+export function createFakeVideoStorage(): VideoStoragePort {
+  return {}
+}
