@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { theme } from '@/mobile/theme/theme'
+import { Label, LargeNumeral, type Tone } from '@/mobile/ui/ds/typography/text'
+
+export type Stat = { label: string; value: string; tone?: Tone }
+
+/** Labelled figures side by side. */
+export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
+  return (
+    <View style={styles.row}>
+      {stats.map(({ label, value, tone }) => (
+        <View key={label} accessible role="group" aria-label={`${label} ${value}`} style={styles.stat}>
+          <Label>{label}</Label>
+          <LargeNumeral tone={tone}>{value}</LargeNumeral>
+        </View>
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
+  stat: { flexGrow: 1 },
+})
