@@ -1,0 +1,30 @@
+import 'react-native-get-random-values'
+
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { registerRootComponent } from 'expo'
+import { createElement } from 'react'
+
+import { SimulatorPanel } from '@/dev/simulator/simulator-panel'
+import { createDevFileTransfer } from '@/dev/stand-ins/file-transfer'
+import { createDevHealth } from '@/dev/stand-ins/health'
+import { createDevSpeech } from '@/dev/stand-ins/speech'
+import { createDevVideoStorage, getDevVideoBaseUrl } from '@/dev/stand-ins/video-storage'
+import { createDevWatch } from '@/dev/stand-ins/watch'
+import { createCueAdapter } from '@/mobile/adapters/cues'
+import { openSqlConnection } from '@/mobile/adapters/sql-connection'
+import { App } from '@/mobile/app'
+import type { Ports } from '@/mobile/ports/ports'
+
+const ports: Ports = {
+  openSqlConnection,
+  settingsStorage: AsyncStorage,
+  cues: createCueAdapter(),
+  speech: createDevSpeech(),
+  videoBaseUrl: getDevVideoBaseUrl(),
+  videoStorage: createDevVideoStorage(),
+  fileTransfer: createDevFileTransfer(),
+  health: createDevHealth(),
+  watch: createDevWatch(),
+}
+
+registerRootComponent(() => createElement(SimulatorPanel, null, createElement(App, { ports })))

@@ -1,0 +1,5 @@
+import type { HealthPort } from '@/mobile/ports/health'
+
+export function createDevHealth(): HealthPort {
+  return {}
+}

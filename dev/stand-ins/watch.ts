@@ -1,0 +1,5 @@
+import type { WatchPort } from '@/mobile/ports/watch'
+
+export function createDevWatch(): WatchPort {
+  return {}
+}

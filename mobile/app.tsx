@@ -1,0 +1,37 @@
+import { QueryClientProvider } from '@tanstack/react-query'
+import { StatusBar } from 'expo-status-bar'
+import type { ReactNode } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+
+import type { Ports } from '@/mobile/ports/ports'
+import { TRPCProvider } from '@/mobile/ui/data/api'
+import { PortsContext } from '@/mobile/ui/data/ports-context'
+import { ToastHost } from '@/mobile/ui/ds/feedback/toast'
+import { ResumePrompt } from '@/mobile/ui/player/resume-prompt'
+import { StackNavigator } from '@/mobile/ui/root/stack-navigator'
+import { StartupGate } from '@/mobile/ui/root/startup-gate'
+
+export function App({ ports }: { ports: Ports }): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <StartupGate ports={ports}>
+          {({ queryClient, trpcClient, interruptedWorkout }) => (
+            <PortsContext value={ports}>
+              <QueryClientProvider client={queryClient}>
+                <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
+                  <StackNavigator>
+                    {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
+                  </StackNavigator>
+                </TRPCProvider>
+              </QueryClientProvider>
+            </PortsContext>
+          )}
+        </StartupGate>
+        <ToastHost />
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  )
+}

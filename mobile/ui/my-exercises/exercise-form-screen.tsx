@@ -1,0 +1,5 @@
+import type { ReactNode } from 'react'
+
+export function ExerciseFormScreen(): ReactNode {
+  return null
+}

@@ -1,0 +1,66 @@
+import type { LucideIcon } from 'lucide-react-native'
+import Bookmark from 'lucide-react-native/icons/bookmark'
+import List from 'lucide-react-native/icons/list'
+import PersonStanding from 'lucide-react-native/icons/person-standing'
+import SquarePlus from 'lucide-react-native/icons/square-plus'
+import Zap from 'lucide-react-native/icons/zap'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { theme } from '@/mobile/theme/theme'
+import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
+import { ControlText, TONE_COLORS } from '@/mobile/ui/ds/typography/text'
+import type { TabRoutes } from '@/mobile/ui/root/routes'
+
+/** In the order of the navigator's screens. */
+const TABS: { name: keyof TabRoutes; label: string; icon: LucideIcon }[] = [
+  { name: 'Generate', label: 'Generate', icon: Zap },
+  { name: 'Exercises', label: 'Exercises', icon: List },
+  { name: 'Stretch', label: 'Stretch', icon: PersonStanding },
+  { name: 'Saved', label: 'Saved', icon: Bookmark },
+  { name: 'MyExercises', label: 'My Exercises', icon: SquarePlus },
+]
+
+type TabBarProps = { selectedIndex: number; onSelect: (name: keyof TabRoutes) => void }
+
+/** Tabs take their label's width, so that "My Exercises" is never truncated on a 320-point screen. */
+export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
+  const insets = useSafeAreaInsets()
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, label, icon: Icon }, index) => {
+        const tone = index === selectedIndex ? 'accent' : 'secondary'
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={label}
+            aria-selected={index === selectedIndex}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => onSelect(name)}
+            style={styles.tab}
+          >
+            <Icon size={22} color={TONE_COLORS[tone]} />
+            <ControlText tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
+              {label}
+            </ControlText>
+          </Touchable>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    paddingHorizontal: theme.spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: theme.colors.border,
+    backgroundColor: theme.colors.background,
+  },
+  tab: { flexGrow: 1, minWidth: 52, alignItems: 'center', gap: 2, paddingVertical: theme.spacing.sm },
+  label: { fontSize: 11, lineHeight: 16 },
+})

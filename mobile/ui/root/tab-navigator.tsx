@@ -1,0 +1,29 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import type { ReactNode } from 'react'
+
+import { ExercisesScreen } from '@/mobile/ui/exercises/exercises-screen'
+import { GenerateScreen } from '@/mobile/ui/generate/generate-screen'
+import { MyExercisesScreen } from '@/mobile/ui/my-exercises/my-exercises-screen'
+import type { TabRoutes } from '@/mobile/ui/root/routes'
+import { TabBar } from '@/mobile/ui/root/tab-bar'
+import { SavedScreen } from '@/mobile/ui/saved/saved-screen'
+import { StretchScreen } from '@/mobile/ui/stretch/stretch-screen'
+
+const Tab = createBottomTabNavigator<TabRoutes>()
+
+export function TabNavigator(): ReactNode {
+  return (
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      tabBar={({ state, navigation }) => (
+        <TabBar selectedIndex={state.index} onSelect={name => navigation.navigate(name)} />
+      )}
+    >
+      <Tab.Screen name="Generate" component={GenerateScreen} />
+      <Tab.Screen name="Exercises" component={ExercisesScreen} />
+      <Tab.Screen name="Stretch" component={StretchScreen} />
+      <Tab.Screen name="Saved" component={SavedScreen} />
+      <Tab.Screen name="MyExercises" component={MyExercisesScreen} />
+    </Tab.Navigator>
+  )
+}
