@@ -1,4 +1,4 @@
-import { range, sumBy, uniq } from 'es-toolkit'
+import { memoize, range, sumBy, uniq } from 'es-toolkit'
 
 import { type Exercise, FOCUS_AREAS, type FocusArea } from '@/mobile/domain/exercise'
 import { getItemAt } from '@/mobile/domain/generator/arrays'
@@ -20,15 +20,17 @@ export function listUncoveredAreas(areas: readonly FocusArea[], exercises: reado
   return areas.filter(area => !exercises.some(exercise => exercise.focusAreas.includes(area)))
 }
 
-/** The fewest exercises of `pool` that cover `areas`, or Infinity. Breadth-first search over area bitmasks. */
+/** The fewest exercises of `pool` that cover `areas`, or Infinity. Memoized search over area bitmasks. */
 export function getMinCoverSize(areas: readonly FocusArea[], pool: readonly Exercise[]): number {
   const exerciseMasks = uniq(pool.map(exercise => toAreaMask(exercise.focusAreas)))
-  let uncoveredMasks = [toAreaMask(areas)]
-  for (let size = 1; size <= MAX_COVER_SIZE; size += 1) {
-    uncoveredMasks = uniq(uncoveredMasks.flatMap(uncovered => exerciseMasks.map(mask => uncovered & ~mask)))
-    if (uncoveredMasks.includes(0)) return size
-  }
-  return Infinity
+  const getSize = memoize((uncoveredMask: number): number => {
+    if (uncoveredMask === 0) return 0
+    // Every cover includes the first uncovered area, so only the exercises that work it need a branch.
+    const firstAreaMask = uncoveredMask & -uncoveredMask
+    const branchMasks = exerciseMasks.filter(mask => (mask & firstAreaMask) !== 0)
+    return 1 + Math.min(...branchMasks.map(mask => getSize(uncoveredMask & ~mask)))
+  })
+  return getSize(toAreaMask(areas))
 }
 
 /** 0/1 knapsack over (size, uncovered areas). `candidates` ascend by cost, and earlier ones win ties. */

@@ -2,10 +2,20 @@ import { minBy } from 'es-toolkit'
 
 import type { Exercise, FocusArea } from '@/mobile/domain/exercise'
 import { isImpactLimited } from '@/mobile/domain/generator/neighbor-cost'
-import { pickWeighted, type RandomSource, shuffleItems } from '@/mobile/domain/generator/sampling'
+import { pickWeighted, type RandomSource, shuffleWeighted } from '@/mobile/domain/generator/sampling'
 import { getAreaWeight, getDurationWeight, getSettingsWeight } from '@/mobile/domain/generator/weights'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 
+/** Breaks ties between equally loaded areas, so that a short draw tends to serve the large muscle groups. */
+const AREA_PRIORITY: Record<FocusArea, number> = {
+  legs: 20,
+  back: 4,
+  glutes: 4,
+  chest: 3,
+  core: 3,
+  shoulders: 2,
+  arms: 1,
+}
 const SECONDARY_AREA_LOAD = 0.5
 const PATTERN_SHARE_PENALTY = 12
 const MAX_BEGINNER_HIGH_IMPACT_SHARE = 1 / 3
@@ -72,7 +82,7 @@ function removeCandidate(candidatesByArea: Map<FocusArea, Candidate[]>, candidat
 
 /** Draws distinct exercises. Each draw serves the selected area that has had the least work so far. */
 export function drawExercises({ tiers, durationsSec, settings, random }: DrawInput): Exercise[] {
-  const areas = shuffleItems(settings.focusAreas, random)
+  const areas = shuffleWeighted(settings.focusAreas, area => AREA_PRIORITY[area], random)
   const tally: Tally = { loadByArea: new Map(), countByPattern: new Map(), highImpactCount: 0 }
   const drawn: Exercise[] = []
 

@@ -5,7 +5,7 @@ import { getLadderHeight, getPyramidDurations, getStandardStepCount } from '@/mo
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 
 /** A work step without an exercise. Steps of a section that share a `slotIndex` play the same exercise. */
-export type LayoutStep = { slotIndex: number; round: number; durationSec: number }
+type LayoutStep = { slotIndex: number; round: number; durationSec: number }
 
 /** A run of work steps that is filled with distinct exercises, one for each slot. */
 export type Section = { slotDurationsSec: number[]; steps: LayoutStep[] }

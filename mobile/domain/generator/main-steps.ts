@@ -1,14 +1,20 @@
+import { sumBy } from 'es-toolkit'
+
 import type { Exercise } from '@/mobile/domain/exercise'
 import { getItemAt } from '@/mobile/domain/generator/arrays'
 import { drawExercises } from '@/mobile/domain/generator/draw-exercises'
 import { getEffectiveRestSec } from '@/mobile/domain/generator/effective-rest'
+import { orderGreedily } from '@/mobile/domain/generator/greedy-order'
+import { improveOrder } from '@/mobile/domain/generator/improve-order'
 import type { Section } from '@/mobile/domain/generator/main-layout'
-import { orderSection } from '@/mobile/domain/generator/order-section'
-import type { RandomSource } from '@/mobile/domain/generator/sampling'
+import { type RandomSource, shuffleItems } from '@/mobile/domain/generator/sampling'
 import { selectExercises } from '@/mobile/domain/generator/select-exercises'
 import { repeatsPreviousOrder, type RoutineHistory } from '@/mobile/domain/generator/variety'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 import type { Step } from '@/mobile/domain/routine'
+
+/** The local search is quadratic. Only Standard has more slots, and the greedy order suits its equal steps. */
+const MAX_SEARCHED_SLOT_COUNT = 64
 
 /** A step before it has an index in the routine. */
 export type UnorderedStep = Omit<Step, 'order' | 'customDurationSec'>
@@ -21,11 +27,23 @@ type MainSetInput = {
   random: RandomSource
 }
 
-function fillFirstSection(section: Section, { pool, history, settings, random }: MainSetInput): Exercise[] {
-  const exercises = selectExercises({ pool, section, history, settings, random })
-  const order = orderSection({ exercises, section, precedingExercise: undefined, settings, random })
+function orderSection(
+  exercises: readonly Exercise[],
+  section: Section,
+  precedingExercise: Exercise | undefined,
+  { sections, settings, random }: MainSetInput,
+): Exercise[] {
+  const order = orderGreedily(shuffleItems(exercises, random), precedingExercise, settings)
+  const slotCount = sumBy(sections, ({ slotDurationsSec }) => slotDurationsSec.length)
+  return slotCount > MAX_SEARCHED_SLOT_COUNT
+    ? order
+    : improveOrder({ order, section, precedingExercise, settings, random })
+}
+
+function fillFirstSection(section: Section, input: MainSetInput): Exercise[] {
+  const order = orderSection(selectExercises({ ...input, section }), section, undefined, input)
   // Reversal changes the order and keeps each pair of consecutive slots together.
-  return repeatsPreviousOrder(order, history) ? order.reverse() : order
+  return repeatsPreviousOrder(order, input.history) ? order.reverse() : order
 }
 
 /** Fills a round that starts after the pool is exhausted. Coverage and variety are settled by then. */
@@ -36,7 +54,7 @@ function fillLaterSection(section: Section, precedingExercise: Exercise, input: 
     durationsSec.length === pool.length
       ? pool
       : drawExercises({ tiers: [pool.filter(other => other !== precedingExercise)], durationsSec, settings, random })
-  return orderSection({ exercises, section, precedingExercise, settings, random })
+  return orderSection(exercises, section, precedingExercise, input)
 }
 
 function insertRests(workSteps: readonly UnorderedStep[], settings: GeneratorSettings): UnorderedStep[] {

@@ -6,7 +6,7 @@ export const ORDER_COSTS = {
   sameExercise: 1_000_000,
   bothHighImpact: 10_000,
   samePattern: 1000,
-  durationMismatch: 200,
+  durationMismatch: 100,
   postureChange: 3,
   samePrimaryArea: 1,
 } as const
@@ -24,11 +24,14 @@ export function getConflictCost(first: Exercise, second: Exercise, settings: Gen
   return (areBothHighImpact ? ORDER_COSTS.bothHighImpact : 0) + (isSamePattern ? ORDER_COSTS.samePattern : 0)
 }
 
-/** The conflict cost, plus the smaller costs of changing posture and of working one area twice in a row. */
+/** The conflict cost, plus the small cost of working one area twice in a row. */
+export function getMuscleLoadCost(first: Exercise, second: Exercise, settings: GeneratorSettings): number {
+  const isSamePrimaryArea = first.focusAreas[0] === second.focusAreas[0]
+  return getConflictCost(first, second, settings) + (isSamePrimaryArea ? ORDER_COSTS.samePrimaryArea : 0)
+}
+
+/** The whole cost of playing `first` and `second` next to each other. */
 export function getNeighborCost(first: Exercise, second: Exercise, settings: GeneratorSettings): number {
-  return (
-    getConflictCost(first, second, settings) +
-    (first.posture === second.posture ? 0 : ORDER_COSTS.postureChange) +
-    (first.focusAreas[0] === second.focusAreas[0] ? ORDER_COSTS.samePrimaryArea : 0)
-  )
+  const isPostureChange = first.posture !== second.posture
+  return getMuscleLoadCost(first, second, settings) + (isPostureChange ? ORDER_COSTS.postureChange : 0)
 }

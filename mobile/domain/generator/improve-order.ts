@@ -1,19 +1,20 @@
+import { sum } from 'es-toolkit'
+
 import type { Exercise } from '@/mobile/domain/exercise'
 import { getItemAt } from '@/mobile/domain/generator/arrays'
-import { orderGreedily } from '@/mobile/domain/generator/greedy-order'
 import type { Section } from '@/mobile/domain/generator/main-layout'
 import { getNeighborCost, ORDER_COSTS } from '@/mobile/domain/generator/neighbor-cost'
 import { type RandomSource, shuffleItems } from '@/mobile/domain/generator/sampling'
 import { getDurationMismatch } from '@/mobile/domain/generator/weights'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 
-/** These two bounds keep the local search linear in the number of slots. */
-const MAX_SWAP_DISTANCE = 24
 const MAX_PASS_COUNT = 4
+/** Divided by the slot count, this gives the number of restarts: short sections are the ones that get stuck. */
+const RESTART_SLOT_BUDGET = 40
 
 type OrderInput = {
-  /** One exercise for each slot of `section`, in any order. */
-  exercises: readonly Exercise[]
+  /** The exercise of each slot of `section`. */
+  order: readonly Exercise[]
   section: Section
   /** The exercise that plays just before the section. */
   precedingExercise: Exercise | undefined
@@ -21,6 +22,7 @@ type OrderInput = {
   random: RandomSource
 }
 
+type SearchResult = { order: Exercise[]; cost: number }
 type GetSlotCost = (order: readonly Exercise[], slotIndex: number) => number
 
 /** For each slot, the slots that play next to it, once for each time that they do. */
@@ -57,13 +59,12 @@ function swapSlots(order: Exercise[], firstIndex: number, secondIndex: number): 
   order[secondIndex] = first
 }
 
-/** Swaps the exercise at `slotIndex` with nearby ones while that lowers the cost. Returns true if `order` changed. */
+/** Swaps the exercise at `slotIndex` with others while that lowers the cost. Returns true if `order` changed. */
 function improveSlot(order: Exercise[], slotIndex: number, getSlotCost: GetSlotCost): boolean {
-  const lastIndex = Math.min(order.length - 1, slotIndex + MAX_SWAP_DISTANCE)
   let slotCost = getSlotCost(order, slotIndex)
   let isImproved = false
-  for (let otherIndex = Math.max(0, slotIndex - MAX_SWAP_DISTANCE); otherIndex <= lastIndex; otherIndex += 1) {
-    if (slotCost === 0) break
+  // One posture change is the normal end of a run, and needs no repair.
+  for (let otherIndex = 0; otherIndex < order.length && slotCost > ORDER_COSTS.postureChange; otherIndex += 1) {
     const costBefore = slotCost + getSlotCost(order, otherIndex)
     swapSlots(order, slotIndex, otherIndex)
     const swappedSlotCost = getSlotCost(order, slotIndex)
@@ -77,11 +78,8 @@ function improveSlot(order: Exercise[], slotIndex: number, getSlotCost: GetSlotC
   return isImproved
 }
 
-/** Assigns `exercises` to the slots of `section`: a greedy order, then a local search over swaps. */
-export function orderSection(input: OrderInput): Exercise[] {
-  const order = orderGreedily(shuffleItems(input.exercises, input.random), input.precedingExercise, input.settings)
-  const getSlotCost = createSlotCostGetter(input)
-
+function searchSwaps(initialOrder: readonly Exercise[], getSlotCost: GetSlotCost): SearchResult {
+  const order = [...initialOrder]
   let isImproved = true
   for (let passIndex = 0; isImproved && passIndex < MAX_PASS_COUNT; passIndex += 1) {
     isImproved = false
@@ -89,5 +87,25 @@ export function orderSection(input: OrderInput): Exercise[] {
       if (improveSlot(order, slotIndex, getSlotCost)) isImproved = true
     }
   }
-  return order
+  return { order, cost: sum(order.map((_, slotIndex) => getSlotCost(order, slotIndex))) }
+}
+
+/**
+ * Local search for what a greedy chain cannot see: step durations, and the neighbors that a block or ladder has
+ * across rounds. While a conflict remains, the search restarts from random orders.
+ */
+export function improveOrder(input: OrderInput): Exercise[] {
+  const getSlotCost = createSlotCostGetter(input)
+  const maxRestartCount = Math.floor(RESTART_SLOT_BUDGET / input.order.length)
+
+  let best = searchSwaps(input.order, getSlotCost)
+  for (
+    let restartIndex = 0;
+    restartIndex < maxRestartCount && best.cost >= ORDER_COSTS.samePattern;
+    restartIndex += 1
+  ) {
+    const result = searchSwaps(shuffleItems(input.order, input.random), getSlotCost)
+    if (result.cost < best.cost) best = result
+  }
+  return best.order
 }
