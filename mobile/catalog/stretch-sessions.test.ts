@@ -4,8 +4,7 @@ import { describe, expect, it } from 'vitest'
 import { builtInExercises } from '@/mobile/catalog'
 import { stretchCategoryDetails, stretchSessions } from '@/mobile/catalog/stretch-sessions'
 import { createExerciseMap, STRETCH_CATEGORIES } from '@/mobile/domain/exercise'
-
-const POSITION_CHANGE_SEC = 5
+import { POSITION_CHANGE_SEC } from '@/mobile/domain/fixed-routine'
 
 const stretchMap = createExerciseMap(builtInExercises.filter(entry => entry.kind === 'stretch'))
 

@@ -1,6 +1,40 @@
-import { CUSTOM_DURATION_RANGE, type Exercise } from '@/mobile/domain/exercise'
+import { pick } from 'es-toolkit'
+import { z } from 'zod'
 
-export type CustomExerciseType = 'exercise' | 'hold' | 'move'
+import {
+  CUSTOM_DURATION_RANGE,
+  customDurationSchema,
+  difficultySchema,
+  equipmentSchema,
+  type Exercise,
+  focusAreaSchema,
+} from '@/mobile/domain/exercise'
+import { nameSchema } from '@/mobile/domain/name'
+
+export const CUSTOM_EXERCISE_TYPES = ['exercise', 'hold', 'move'] as const
+
+const MAX_NOTES_LENGTH = 2000
+const DURATION_ERROR = `Enter a whole number from ${CUSTOM_DURATION_RANGE.min} to ${CUSTOM_DURATION_RANGE.max}.`
+
+/** What the user enters. The form and the procedure both validate with it. */
+export const customExerciseFieldsSchema = z.object({
+  name: nameSchema,
+  type: z.enum(CUSTOM_EXERCISE_TYPES),
+  focusAreas: z.array(focusAreaSchema).min(1, 'Choose at least one focus area.'),
+  difficulty: difficultySchema,
+  equipment: z.array(equipmentSchema),
+  defaultSec: z.coerce
+    .number<string | number>(DURATION_ERROR)
+    .refine(seconds => customDurationSchema.safeParse(seconds).success, DURATION_ERROR),
+  cues: z.string().trim().max(MAX_NOTES_LENGTH, `Use ${MAX_NOTES_LENGTH} characters or fewer.`),
+  isPerSide: z.boolean(),
+  isCardio: z.boolean(),
+  isHighImpact: z.boolean(),
+  isOnFloor: z.boolean(),
+})
+
+export type CustomExerciseType = (typeof CUSTOM_EXERCISE_TYPES)[number]
+export type CustomExerciseFields = z.output<typeof customExerciseFieldsSchema>
 
 type CustomExerciseDefaults = Omit<
   Exercise,
@@ -25,4 +59,31 @@ export function getCustomExerciseDefaults(type: CustomExerciseType): CustomExerc
     posture: 'standing',
     maxRecommendedSec: CUSTOM_DURATION_RANGE.max,
   }
+}
+
+export function getExerciseType(exercise: Exercise): CustomExerciseType {
+  return exercise.stretchStyle ?? 'exercise'
+}
+
+export function getCustomExerciseFields(exercise: Exercise): CustomExerciseFields {
+  return {
+    ...pick(exercise, ['name', 'focusAreas', 'difficulty', 'equipment', 'defaultSec', 'cues']),
+    ...pick(exercise, ['isPerSide', 'isCardio', 'isHighImpact']),
+    type: getExerciseType(exercise),
+    isOnFloor: exercise.posture === 'floor',
+  }
+}
+
+export function createCustomExercise(
+  { type, isOnFloor, ...fields }: CustomExerciseFields,
+  { id, createdAt }: Pick<Exercise, 'id' | 'createdAt'>,
+): Exercise {
+  return { ...getCustomExerciseDefaults(type), ...fields, posture: isOnFloor ? 'floor' : 'standing', id, createdAt }
+}
+
+/** While the type stays the same, keeps the values that an imported exercise can have and the form cannot show. */
+export function updateCustomExercise(exercise: Exercise, fields: CustomExerciseFields): Exercise {
+  const updatedExercise = createCustomExercise(fields, exercise)
+  if (fields.type !== getExerciseType(exercise)) return updatedExercise
+  return { ...updatedExercise, ...pick(exercise, ['stretchCategory', 'movementPattern', 'maxRecommendedSec']) }
 }
