@@ -1,6 +1,8 @@
-import { eq } from 'drizzle-orm'
+import { desc, eq } from 'drizzle-orm'
 
 import type { Queryable } from '@/mobile/db/database'
+import { insertMissingRows } from '@/mobile/db/insert-missing-rows'
+import { NEWEST_ROW_FIRST, type Page, selectPage } from '@/mobile/db/page'
 import { routines } from '@/mobile/db/schema'
 import type { Routine } from '@/mobile/domain/routine'
 
@@ -16,4 +18,31 @@ export async function selectDraft(db: Queryable): Promise<Routine | null> {
 export async function replaceDraft(db: Queryable, draft: Routine): Promise<void> {
   await db.delete(routines).where(eq(routines.saved, false))
   await db.insert(routines).values(draft).onConflictDoNothing()
+}
+
+export function selectSavedRoutines(db: Queryable): Promise<Routine[]> {
+  return db.select().from(routines).where(eq(routines.saved, true))
+}
+
+/** Newest first. */
+export function selectSavedRoutinePage(db: Queryable, offset: number): Promise<Page<Routine>> {
+  const query = db
+    .select()
+    .from(routines)
+    .where(eq(routines.saved, true))
+    .orderBy(desc(routines.createdAt), NEWEST_ROW_FIRST)
+  return selectPage(offset, limit => query.limit(limit).offset(offset))
+}
+
+/** Skips each routine whose id exists. Returns the number inserted. */
+export function insertMissingRoutines(db: Queryable, rows: readonly Routine[]): Promise<number> {
+  return insertMissingRows(db, routines, rows)
+}
+
+export async function renameRoutine(db: Queryable, routineId: string, name: string): Promise<void> {
+  await db.update(routines).set({ name }).where(eq(routines.id, routineId))
+}
+
+export async function deleteRoutine(db: Queryable, routineId: string): Promise<void> {
+  await db.delete(routines).where(eq(routines.id, routineId))
 }

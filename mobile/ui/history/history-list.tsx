@@ -1,0 +1,75 @@
+import { FlashList } from '@shopify/flash-list'
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
+import CalendarCheck from 'lucide-react-native/icons/calendar-check'
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { getActivityStart } from '@/mobile/domain/history/activity'
+import { createSessionListItems } from '@/mobile/domain/history/session-list'
+import { theme } from '@/mobile/theme/theme'
+import { useTRPC } from '@/mobile/ui/data/api'
+import { QueryGate } from '@/mobile/ui/data/query-gate'
+import { PrimaryButton } from '@/mobile/ui/ds/buttons/buttons'
+import { EmptyState } from '@/mobile/ui/ds/feedback/states'
+import { layoutStyles } from '@/mobile/ui/ds/layout/screen'
+import { ActivityCard } from '@/mobile/ui/history/activity-card'
+import { SessionRow } from '@/mobile/ui/history/session-row'
+import { useToday } from '@/mobile/ui/history/use-today'
+import { useStackNavigation } from '@/mobile/ui/root/routes'
+
+export function HistoryList(): ReactNode {
+  const trpc = useTRPC()
+  const today = useToday()
+  const sessionsQuery = useInfiniteQuery(
+    trpc.history.list.infiniteQueryOptions({}, { getNextPageParam: page => page.nextOffset }),
+  )
+  const activityQuery = useQuery(
+    trpc.history.listActivity.queryOptions(
+      { since: getActivityStart(today).toISOString() },
+      { placeholderData: keepPreviousData },
+    ),
+  )
+
+  return (
+    <QueryGate query={sessionsQuery}>
+      {({ pages }) =>
+        pages[0]?.rows.length === 0 ? (
+          <EmptyHistory />
+        ) : (
+          <QueryGate query={activityQuery}>
+            {activity => (
+              <FlashList
+                data={createSessionListItems(pages.flatMap(page => page.rows))}
+                keyExtractor={item => item.session.id}
+                getItemType={item => (item.isFirstOfDay ? 'dated' : 'undated')}
+                renderItem={({ item }) => <SessionRow {...item} today={today} />}
+                ListHeaderComponent={<ActivityCard sessions={activity} today={today} />}
+                ListHeaderComponentStyle={styles.header}
+                onEndReached={() => void sessionsQuery.fetchNextPage({ cancelRefetch: false })}
+                maintainVisibleContentPosition={{ disabled: true }}
+                contentContainerStyle={layoutStyles.listContent}
+              />
+            )}
+          </QueryGate>
+        )
+      }
+    </QueryGate>
+  )
+}
+
+function EmptyHistory(): ReactNode {
+  const navigation = useStackNavigation()
+  return (
+    <EmptyState
+      icon={CalendarCheck}
+      title="No workouts yet"
+      message="Every workout and stretch that you do is logged here, on this phone only."
+    >
+      <PrimaryButton label="Generate a workout" onPress={() => navigation.navigate('Tabs', { screen: 'Generate' })} />
+    </EmptyState>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: theme.spacing.md },
+})

@@ -1,0 +1,26 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
+import { format } from 'date-fns/format'
+import { isSameYear } from 'date-fns/isSameYear'
+
+/** The local date, such as "Jan 10, 2027". */
+export function formatDate(timestamp: string): string {
+  return format(timestamp, 'MMM d, yyyy')
+}
+
+/** "Today", "Yesterday", "Fri, Jan 8", or in another year "Thu, Dec 31, 2026". */
+export function formatRelativeDate(timestamp: string, today: Date): string {
+  const dayCount = differenceInCalendarDays(today, timestamp)
+  if (dayCount === 0) return 'Today'
+  if (dayCount === 1) return 'Yesterday'
+  return format(timestamp, isSameYear(timestamp, today) ? 'EEE, MMM d' : 'EEE, MMM d, yyyy')
+}
+
+/** The local time, on the 12-hour or 24-hour clock of the phone's locale. */
+export function formatTime(timestamp: string): string {
+  return new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+}
+
+/** Rounds to whole minutes. Any time above 0 is at least 1, so that it never reads as nothing. */
+export function roundToMinutes(totalSec: number): number {
+  return totalSec === 0 ? 0 : Math.max(1, Math.round(totalSec / 60))
+}
