@@ -84,3 +84,8 @@ CREATE TABLE `video_downloads` (
 	`failure_reason` text,
 	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade
 );
+--> statement-breakpoint
+CREATE TABLE `watch_workouts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`has_result` integer NOT NULL
+);

@@ -94,6 +94,12 @@ export const activeWorkouts = sqliteTable('active_workouts', {
   workout: text('workout', { mode: 'json' }).$type<Workout>().notNull(),
 })
 
+/** Workouts whose health write belongs to the watch, or did until its result arrived. A row outlives its session. */
+export const watchWorkouts = sqliteTable('watch_workouts', {
+  id: text('id').primaryKey(),
+  hasResult: integer('has_result', { mode: 'boolean' }).notNull(),
+})
+
 export const videoDownloads = sqliteTable('video_downloads', {
   exerciseId: text('exercise_id')
     .primaryKey()
