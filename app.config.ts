@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config'
 
 const APPLICATION_ID = 'app.freshreps'
+/** Both stores require a higher number for each upload. */
+const BUILD_NUMBER = 1
 const BACKGROUND_COLOR = '#121212'
 
 const videoBaseUrl = process.env.EXPO_PUBLIC_VIDEO_BASE_URL
@@ -23,11 +25,15 @@ const config: ExpoConfig = {
   icon: './assets/branding/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    appleTeamId: process.env.APPLE_TEAM_ID,
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
     allowBackup: false,
+    permissions: ['android.permission.health.WRITE_EXERCISE'],
     adaptiveIcon: {
       foregroundImage: './assets/branding/adaptive-icon.png',
       monochromeImage: './assets/branding/adaptive-icon.png',
@@ -40,6 +46,20 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
+    '@bacons/apple-targets',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthUpdateUsageDescription: 'Freshreps adds the workouts and stretch sessions that you finish to Health.',
+        NSHealthShareUsageDescription:
+          'Freshreps shows your heart rate and active energy during a workout with your Apple Watch.',
+      },
+    ],
+    'react-native-health-connect',
+    // Health Connect requires Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    './plugins/with-data-extraction-rules.cjs',
     ['expo-audio', { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
     [
       'expo-splash-screen',
