@@ -1,5 +1,87 @@
+import { FlashList } from '@shopify/flash-list'
+import EyeOff from 'lucide-react-native/icons/eye-off'
 import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 
-export function ExcludedExercisesScreen(): ReactNode {
-  return null
+import type { Exercise } from '@/mobile/domain/exercise'
+import { theme } from '@/mobile/theme/theme'
+import { ExerciseRow } from '@/mobile/ui/components/exercise-row'
+import { useExcludedIds, useExercises, useSetExcluded } from '@/mobile/ui/data/use-exercises'
+import { OutlineButton } from '@/mobile/ui/ds/buttons/buttons'
+import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
+import { EmptyState } from '@/mobile/ui/ds/feedback/states'
+import { showSuccessToast } from '@/mobile/ui/ds/feedback/toast'
+import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
+import { layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
+import { Divider } from '@/mobile/ui/ds/surfaces/card'
+import { Label } from '@/mobile/ui/ds/typography/text'
+import type { ScreenProps } from '@/mobile/ui/root/routes'
+
+export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExercises'>): ReactNode {
+  const excludedIds = useExcludedIds()
+  const excludedExercises = useExercises().filter(exercise => excludedIds.has(exercise.id))
+  const setExcluded = useSetExcluded()
+
+  function includeExercise({ id, name }: Exercise): void {
+    setExcluded(
+      { exerciseId: id, isExcluded: false },
+      { onSuccess: () => showSuccessToast(`${name} is included again`) },
+    )
+  }
+
+  return (
+    <Screen>
+      <TopBar onBack={navigation.goBack} />
+      <View style={[layoutStyles.gutter, styles.header]}>
+        <ScreenHeader title="Excluded" subtitle="Never in new workouts" />
+      </View>
+      {excludedExercises.length === 0 ? (
+        <EmptyState
+          icon={EyeOff}
+          title="Nothing excluded"
+          message="If an exercise doesn’t suit you, open it and exclude it. New workouts will leave it out."
+        >
+          <OutlineButton label="Browse exercises" onPress={() => navigation.popTo('Tabs', { screen: 'Exercises' })} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          data={excludedExercises}
+          keyExtractor={exercise => exercise.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ItemSeparatorComponent={Divider}
+          contentContainerStyle={layoutStyles.listContent}
+          renderItem={({ item: exercise }) => (
+            <View style={styles.row}>
+              <View style={layoutStyles.fill}>
+                <ExerciseRow
+                  exercise={exercise}
+                  onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
+                />
+              </View>
+              <Touchable
+                label={`Include ${exercise.name}`}
+                onPress={() => includeExercise(exercise)}
+                style={styles.includeButton}
+              >
+                <Label tone="accent" maxFontSizeMultiplier={1.2}>
+                  Include
+                </Label>
+              </Touchable>
+            </View>
+          )}
+        />
+      )}
+    </Screen>
+  )
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: theme.spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
+  includeButton: {
+    justifyContent: 'center',
+    paddingHorizontal: theme.spacing.md,
+    borderRadius: theme.radius.control,
+    backgroundColor: theme.colors.accentSurface,
+  },
+})
