@@ -1,5 +1,5 @@
-import expoConfig from 'eslint-config-expo/flat.js'
 import { defineConfig, globalIgnores } from 'eslint/config'
+import expoConfig from 'eslint-config-expo/flat.js'
 import typescriptEslint from 'typescript-eslint'
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'test/**']
@@ -39,7 +39,15 @@ export default defineConfig([
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/order': ['error', { 'newlines-between': 'always', alphabetize: { order: 'asc' } }],
+      'import/order': [
+        'error',
+        {
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc' },
+        },
+      ],
     },
   },
   {

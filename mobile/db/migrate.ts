@@ -1,5 +1,6 @@
-import initialSchema from '@/drizzle/0000_initial_schema.sql'
 import type { SqlConnection } from '@/mobile/ports/sql-connection'
+
+import initialSchema from '../../drizzle/0000_initial_schema.sql'
 
 /** The migration at index `n` takes `user_version` from `n` to `n + 1`. Released migrations never change. */
 const MIGRATIONS = [initialSchema]

@@ -64,3 +64,9 @@ export function getPlayableSteps(steps: readonly Step[], exercises: ExerciseMap)
 export function listExerciseIds(steps: readonly Step[]): string[] {
   return uniq(steps.flatMap(step => step.exerciseId ?? []))
 }
+
+/** True when `steps` has at least one stretch and no other exercise. */
+export function isStretchRoutine(steps: readonly Step[], exercises: ExerciseMap): boolean {
+  const kinds = listExerciseIds(steps).flatMap(exerciseId => exercises.get(exerciseId)?.kind ?? [])
+  return kinds.length > 0 && kinds.every(kind => kind === 'stretch')
+}

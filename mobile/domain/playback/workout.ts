@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { type ExerciseMap, exerciseSchema } from '@/mobile/domain/exercise'
 import { generatorSettingsSchema } from '@/mobile/domain/generator-settings'
-import { getPlayableSteps, isWorkStep, type Routine, stepSchema } from '@/mobile/domain/routine'
+import { getPlayableSteps, isStretchRoutine, type Routine, stepSchema } from '@/mobile/domain/routine'
 
 export const workoutModeSchema = z.enum(['workout', 'stretch'])
 
@@ -38,12 +38,11 @@ export function createWorkout(input: {
   }))
   if (steps.length === 0) return null
 
-  const isStretchOnly = steps.filter(isWorkStep).every(step => step.exercise?.kind === 'stretch')
   return {
     id,
     routineId: routine.id,
     title,
-    mode: isStretchOnly ? 'stretch' : 'workout',
+    mode: isStretchRoutine(steps, exercises) ? 'stretch' : 'workout',
     settings: routine.settings,
     steps,
   }

@@ -1,0 +1,46 @@
+import History from 'lucide-react-native/icons/history'
+import Settings from 'lucide-react-native/icons/settings'
+import { type ReactNode, useCallback, useMemo, useState } from 'react'
+
+import { planRoutine } from '@/mobile/domain/generator/plan-routine'
+import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
+import type { Routine } from '@/mobile/domain/routine'
+import { useCandidateExercises } from '@/mobile/ui/data/use-exercises'
+import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
+import { TabHeader } from '@/mobile/ui/ds/layout/headers'
+import { ScrollContent, TabScreen } from '@/mobile/ui/ds/layout/screen'
+import { GenerateFooter } from '@/mobile/ui/generate/generate-footer'
+import { GeneratorForm } from '@/mobile/ui/generate/generator-form'
+import { PlanNotice } from '@/mobile/ui/generate/plan-notice'
+import { useGenerator } from '@/mobile/ui/generate/use-generator'
+import { useStackNavigation } from '@/mobile/ui/root/routes'
+
+export function GenerateScreen(): ReactNode {
+  const navigation = useStackNavigation()
+  const exercises = useCandidateExercises()
+  const { lastSettings, lastDraft, generateDraft } = useGenerator()
+  const [settings, setSettings] = useState(lastSettings)
+  const plan = useMemo(() => planRoutine({ settings, exercises }), [settings, exercises])
+  const updateSettings = useCallback(
+    (changes: Partial<GeneratorSettings>) => setSettings(current => ({ ...current, ...changes })),
+    [],
+  )
+
+  function openPreview(routine: Routine | null): void {
+    if (routine) navigation.navigate('Preview', { routine })
+  }
+
+  return (
+    <TabScreen>
+      <TabHeader title="New workout" subtitle="Different every time">
+        {lastDraft && <IconButton label="Open last workout" icon={History} onPress={() => openPreview(lastDraft)} />}
+        <IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />
+      </TabHeader>
+      <ScrollContent>
+        <GeneratorForm plan={plan} settings={settings} onChange={updateSettings} />
+      </ScrollContent>
+      <PlanNotice plan={plan} settings={settings} onChange={updateSettings} />
+      <GenerateFooter plan={plan} onGenerate={() => openPreview(generateDraft(settings))} />
+    </TabScreen>
+  )
+}

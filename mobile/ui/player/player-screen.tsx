@@ -1,0 +1,92 @@
+import { useKeepAwake } from 'expo-keep-awake'
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { isOnSecondSide } from '@/mobile/domain/playback/playback-progress'
+import { isTerminalStatus } from '@/mobile/domain/playback/playback-state'
+import { createSession } from '@/mobile/domain/session'
+import { theme } from '@/mobile/theme/theme'
+import { Screen } from '@/mobile/ui/ds/layout/screen'
+import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
+import { PlayerControls } from '@/mobile/ui/player/player-controls'
+import { PlayerHeader } from '@/mobile/ui/player/player-header'
+import { StepCaption } from '@/mobile/ui/player/step-caption'
+import { presentStep } from '@/mobile/ui/player/step-presentation'
+import { useAnnouncement } from '@/mobile/ui/player/use-announcement'
+import { useCuePlayer } from '@/mobile/ui/player/use-cue-player'
+import { useEndWorkout } from '@/mobile/ui/player/use-end-workout'
+import { useExitConfirmation } from '@/mobile/ui/player/use-exit-confirmation'
+import { usePlayback } from '@/mobile/ui/player/use-playback'
+import { useStoredPosition } from '@/mobile/ui/player/use-stored-position'
+import type { ScreenProps } from '@/mobile/ui/root/routes'
+import { ExerciseDemo } from '@/mobile/ui/video/exercise-demo'
+
+export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
+  // A double tap on Start replaces the route's params. The first workout keeps playing.
+  const [activeWorkout] = useState(route.params.activeWorkout)
+  const playback = usePlayback(activeWorkout, useCuePlayer())
+  const { store, dispatch } = playback
+  const status = useStore(store, state => state.status)
+  const stepIndex = useStore(store, state => state.position.stepIndex)
+  const isSecondSide = useStore(store, isOnSecondSide)
+  const step = presentStep(activeWorkout.workout, stepIndex, isSecondSide)
+  const exitConfirmation = useExitConfirmation(playback, status)
+  const endWorkout = useEndWorkout()
+
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useStoredPosition(activeWorkout, store)
+  useAnnouncement(step.announcement)
+
+  const handleEnd = useEffectEvent(() => {
+    const { position } = store.getState()
+    endWorkout(
+      createSession({ ...activeWorkout, position, updatedAt: new Date().toISOString() }, status === 'finished'),
+    )
+  })
+  useEffect(() => {
+    if (isTerminalStatus(status)) handleEnd()
+  }, [status])
+
+  return (
+    <Screen>
+      <View style={styles.content}>
+        <PlayerHeader
+          store={store}
+          workStepNumber={step.workStepNumber}
+          workStepCount={step.workStepCount}
+          onExit={exitConfirmation.askToExit}
+        />
+        <ExerciseDemo
+          exercise={step.exercise}
+          nextExercise={step.followingExercise}
+          isMirrored={isSecondSide}
+          isPaused={status === 'paused'}
+          style={styles.demo}
+        />
+        <StepCaption store={store} step={step} />
+        <PlayerControls playback={playback} step={step} isPaused={status === 'paused'} />
+      </View>
+      {exitConfirmation.isAsking && (
+        <ConfirmDialog
+          title="End workout?"
+          message="What you have done so far is kept in your history."
+          confirmLabel="End workout"
+          cancelLabel="Keep going"
+          onConfirm={() => dispatch({ type: 'exit' })}
+          onCancel={exitConfirmation.cancelExit}
+        />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    paddingHorizontal: theme.spacing.xl,
+    paddingTop: theme.spacing.xs,
+    paddingBottom: theme.spacing.md,
+  },
+  demo: { flex: 1, marginVertical: theme.spacing.md },
+})

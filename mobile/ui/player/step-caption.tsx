@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+
+import { splitCues } from '@/mobile/domain/exercise'
+import { Body, Label, Title } from '@/mobile/ui/ds/typography/text'
+import type { StepPresentation } from '@/mobile/ui/player/step-presentation'
+import type { PlaybackStore } from '@/mobile/ui/player/use-playback'
+
+const CUE_INTERVAL_MS = 8000
+const LONG_NAME_LENGTH = 20
+
+/** The step label, the exercise name and one form cue. Before a work step, that is the first cue: the set-up. */
+export function StepCaption({ store, step }: { store: PlaybackStore; step: StepPresentation }): ReactNode {
+  const { exercise, isWork, label, tone } = step
+  const cues = splitCues(exercise)
+  const intervalCount = useStore(store, state =>
+    isWork ? Math.floor(state.position.stepElapsedMs / CUE_INTERVAL_MS) : 0,
+  )
+  return (
+    <View>
+      <Label isCentered tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
+        {label}
+      </Label>
+      <View style={styles.nameBox}>
+        <Title isCentered numberOfLines={3} style={exercise.name.length > LONG_NAME_LENGTH && styles.longName}>
+          {exercise.name}
+        </Title>
+      </View>
+      <Body isCentered tone="secondary" numberOfLines={2} maxFontSizeMultiplier={1.5} style={styles.cue}>
+        {cues[intervalCount % cues.length]}
+      </Body>
+    </View>
+  )
+}
+
+// The minimum heights keep the demonstration above from resizing at each step and cue.
+const styles = StyleSheet.create({
+  label: { fontSize: 14, lineHeight: 20 },
+  nameBox: { minHeight: 41, justifyContent: 'center' },
+  longName: { fontSize: 25, lineHeight: 30 },
+  cue: { minHeight: 44 },
+})

@@ -1,0 +1,50 @@
+import { FlashList } from '@shopify/flash-list'
+import { memo, type ReactNode, useMemo } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { listExerciseIds, type Routine } from '@/mobile/domain/routine'
+import { theme } from '@/mobile/theme/theme'
+import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
+import { layoutStyles } from '@/mobile/ui/ds/layout/screen'
+import { Label } from '@/mobile/ui/ds/typography/text'
+import { PreviewHeader } from '@/mobile/ui/preview/preview-header'
+import { createPreviewRows, type StepRowData } from '@/mobile/ui/preview/preview-rows'
+import { StepRow } from '@/mobile/ui/preview/step-row'
+import { OfflineDownloadCard } from '@/mobile/ui/video/download-cards'
+
+type StepListProps = { routine: Routine; onStepPress: (row: StepRowData) => void }
+
+export const StepList = memo(function StepList({ routine, onStepPress }: StepListProps): ReactNode {
+  const exerciseMap = useExerciseMap()
+  const rows = useMemo(() => createPreviewRows(routine.steps, exerciseMap), [routine.steps, exerciseMap])
+  const exercises = listExerciseIds(routine.steps).flatMap(exerciseId => exerciseMap.get(exerciseId) ?? [])
+
+  return (
+    <FlashList
+      data={rows}
+      getItemType={row => row.type}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={layoutStyles.listContent}
+      ListHeaderComponent={<PreviewHeader routine={routine} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <OfflineDownloadCard exercises={exercises} />
+        </View>
+      }
+      renderItem={({ item: row }) =>
+        row.type === 'step' ? (
+          <StepRow row={row} onPress={onStepPress} />
+        ) : (
+          <Label role="heading" style={styles.heading}>
+            {row.label}
+          </Label>
+        )
+      }
+    />
+  )
+})
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: theme.spacing.lg, paddingBottom: theme.spacing.sm },
+  footer: { paddingTop: theme.spacing.lg },
+})

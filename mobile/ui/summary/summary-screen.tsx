@@ -1,0 +1,58 @@
+import { useMutation } from '@tanstack/react-query'
+import { type ReactNode, useEffect } from 'react'
+
+import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
+import { useInvalidate, useTRPC } from '@/mobile/ui/data/api'
+import { INLINE_ERROR_META } from '@/mobile/ui/data/query-client'
+import { PrimaryButton, TextButton } from '@/mobile/ui/ds/buttons/buttons'
+import { Notice } from '@/mobile/ui/ds/feedback/notice'
+import { Footer, layoutStyles, Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
+import { Card } from '@/mobile/ui/ds/surfaces/card'
+import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
+import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
+import type { ScreenProps } from '@/mobile/ui/root/routes'
+import { SummaryHero } from '@/mobile/ui/summary/summary-hero'
+import { formatClock } from '@/mobile/ui/text/format'
+
+/** Stores the session, and only then hands it to the health store. */
+export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
+  const { session } = route.params
+  const {
+    mutate: storeSession,
+    isSuccess,
+    isError,
+  } = useMutation(
+    useTRPC().playback.end.mutationOptions({ meta: INLINE_ERROR_META, onSuccess: useInvalidate('history') }),
+  )
+  useEffect(() => storeSession(session), [session, storeSession])
+
+  return (
+    <Screen>
+      <ScrollContent>
+        <SummaryHero session={session} />
+        <Card>
+          <StatRow
+            stats={[
+              { label: 'Time', value: formatClock(session.activeSec), tone: 'accent' },
+              { label: 'Completed', value: String(session.completedSteps) },
+              { label: 'Skipped', value: String(session.skippedSteps) },
+            ]}
+          />
+          <RoutineTimeline steps={session.steps} height={26} />
+        </Card>
+        {isError && (
+          <Notice
+            tone="danger"
+            message="This could not be added to your history. Check that your phone has free storage."
+          >
+            <TextButton label="Try again" onPress={() => storeSession(session)} />
+          </Notice>
+        )}
+        {isSuccess && <HealthSaveStatus session={session} shouldSaveOnMount />}
+      </ScrollContent>
+      <Footer>
+        <PrimaryButton label="Done" onPress={() => navigation.goBack()} style={layoutStyles.fill} />
+      </Footer>
+    </Screen>
+  )
+}

@@ -1,0 +1,19 @@
+import { jest } from '@jest/globals'
+import { configure } from '@testing-library/react-native'
+import { setUpTests } from 'react-native-reanimated'
+
+jest.mock('expo-video', () => jest.requireActual('@/test/support/expo-video-mock'))
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
+jest.mock('react-native-safe-area-context', () => {
+  return jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default
+})
+// Jest has no layout engine: give FlashList a phone-sized viewport and rows of a fixed height.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual<object>('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
+}))
+
+setUpTests()
+configure({ asyncUtilTimeout: 10_000 })
