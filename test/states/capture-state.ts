@@ -20,9 +20,10 @@ async function takeScreenshot(page: Page, path: string): Promise<void> {
 async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const animations = await page.evaluateHandle(() =>
     [...document.querySelectorAll('[dir="auto"], input, textarea')].map(element => {
-      const fiberKey = Object.keys(element).find(key => key.startsWith('__reactFiber'))!
-      const props = (element as never as Record<string, { return: { memoizedProps: Record<string, never> } }>)[fiberKey]
-        .return.memoizedProps
+      // react-native-web drops both props, so they are read from the nearest React fiber that has them.
+      let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))![1]
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return
+      const props = fiber?.memoizedProps ?? {}
       const scale = props.allowFontScaling === false ? 1 : (props.maxFontSizeMultiplier ?? 2)
       const { fontSize, lineHeight } = getComputedStyle(element)
       const style = { fontSize: `calc(${fontSize} * ${scale})`, lineHeight: `calc(${lineHeight} * ${scale})` }

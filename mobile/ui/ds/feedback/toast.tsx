@@ -12,7 +12,7 @@ type Toast = { message: string; tone: 'success' | 'danger' }
 
 const TOAST_DURATION_MS = { success: 2500, danger: 6000 }
 /** Clears the footer and the tab bar. */
-const BOTTOM_OFFSET = 92
+const BOTTOM_OFFSET = 148
 
 const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }))
 
