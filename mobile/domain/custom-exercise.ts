@@ -61,7 +61,7 @@ export function getCustomExerciseDefaults(type: CustomExerciseType): CustomExerc
   }
 }
 
-export function getExerciseType(exercise: Exercise): CustomExerciseType {
+function getExerciseType(exercise: Exercise): CustomExerciseType {
   return exercise.stretchStyle ?? 'exercise'
 }
 

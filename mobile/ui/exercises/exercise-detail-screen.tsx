@@ -6,7 +6,6 @@ import Undo2 from 'lucide-react-native/icons/undo-2'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { getExerciseType } from '@/mobile/domain/custom-exercise'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { CueList } from '@/mobile/ui/components/cue-list'
 import { useStartExercises } from '@/mobile/ui/components/use-start-exercises'
@@ -62,13 +61,11 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
   )
 }
 
-/** For example "Hold stretch" or "Exercise · Cardio · Jumping". */
-function describeType(exercise: Exercise): string {
-  return [
-    EXERCISE_TYPE_LABELS[getExerciseType(exercise)],
-    ...(exercise.isCardio ? ['Cardio'] : []),
-    ...(exercise.isHighImpact ? ['Jumping'] : []),
-  ].join(' · ')
+/** For example "Hold stretch", "Strength" or "Cardio · Jumping". */
+function describeType({ stretchStyle, isCardio, isHighImpact }: Exercise): string {
+  const trainingLabel = isCardio ? 'Cardio' : 'Strength'
+  const typeLabel = stretchStyle ? EXERCISE_TYPE_LABELS[stretchStyle] : trainingLabel
+  return isHighImpact ? `${typeLabel} · Jumping` : typeLabel
 }
 
 function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: () => void }): ReactNode {
@@ -90,7 +87,7 @@ function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: 
         <RowCard>
           <ActionRow
             label={isExcluded ? 'Include again' : 'Exclude from workouts'}
-            description={isExcluded ? 'New workouts leave it out for now.' : 'Never draw it for a new workout.'}
+            description={isExcluded ? 'It is left out of new workouts.' : 'Leave it out of new workouts.'}
             icon={isExcluded ? Undo2 : Ban}
             onPress={() => setExcluded({ exerciseId: exercise.id, isExcluded: !isExcluded })}
           />

@@ -35,12 +35,14 @@ export function ExercisesScreen(): ReactNode {
           results.length === exercises.length ? 'Learn the form' : formatCount(results.length, 'match', 'matches')
         }
       />
-      <View style={[layoutStyles.gutter, styles.controls]}>
-        <SearchField
-          label="Search exercises"
-          value={criteria.query}
-          onChange={query => setCriteria({ ...criteria, query })}
-        />
+      <View style={styles.controls}>
+        <View style={layoutStyles.gutter}>
+          <SearchField
+            label="Search exercises"
+            value={criteria.query}
+            onChange={query => setCriteria({ ...criteria, query })}
+          />
+        </View>
         <FilterBar
           filters={criteria.filters}
           onChange={filters => setCriteria({ ...criteria, filters })}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { DIFFICULTIES, FOCUS_AREAS } from '@/mobile/domain/exercise'
 import { EQUIPMENT_FILTER_OPTIONS, type ExerciseFilters } from '@/mobile/domain/exercise-filters'
@@ -11,7 +11,12 @@ type FilterBarProps = { filters: ExerciseFilters; onChange: (filters: ExerciseFi
 
 export function FilterBar({ filters, onChange, resultCount }: FilterBarProps): ReactNode {
   return (
-    <View role="group" aria-label="Filters" style={styles.bar}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.bar}
+    >
       <FilterChip
         label="Focus"
         hint="The areas you want to train."
@@ -39,10 +44,10 @@ export function FilterBar({ filters, onChange, resultCount }: FilterBarProps): R
         onChange={equipment => onChange({ ...filters, equipment })}
         resultCount={resultCount}
       />
-    </View>
+    </ScrollView>
   )
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.sm },
+  bar: { gap: theme.spacing.sm, paddingHorizontal: theme.spacing.xl },
 })

@@ -34,7 +34,7 @@ export function DeleteExerciseDialog({ exercise, onDeleted, onCancel }: DeleteEx
       { id: exercise.id },
       {
         onSuccess() {
-          showSuccessToast('Exercise deleted')
+          showSuccessToast('Exercise deleted.')
           onDeleted()
         },
       },

@@ -9,7 +9,7 @@ import {
   type customExerciseFieldsSchema,
   type CustomExerciseType,
 } from '@/mobile/domain/custom-exercise'
-import { DIFFICULTIES, EQUIPMENT, FOCUS_AREAS } from '@/mobile/domain/exercise'
+import { DIFFICULTIES, FOCUS_AREAS } from '@/mobile/domain/exercise'
 import { theme } from '@/mobile/theme/theme'
 import { MultiSelectChips } from '@/mobile/ui/ds/controls/multi-select-chips'
 import { SegmentedControl } from '@/mobile/ui/ds/controls/segmented-control'
@@ -18,9 +18,10 @@ import { FieldError, TextField } from '@/mobile/ui/ds/inputs/text-field'
 import { Section } from '@/mobile/ui/ds/layout/section'
 import { RowCard } from '@/mobile/ui/ds/surfaces/card'
 import { Caption } from '@/mobile/ui/ds/typography/text'
+import { EquipmentPicker } from '@/mobile/ui/generate/equipment-picker'
 import { EXERCISE_TYPE_LABELS } from '@/mobile/ui/my-exercises/exercise-type-labels'
 import type { FieldScrolling } from '@/mobile/ui/my-exercises/use-field-scrolling'
-import { DIFFICULTY_LABELS, EQUIPMENT_LABELS, FOCUS_AREA_LABELS } from '@/mobile/ui/text/labels'
+import { DIFFICULTY_LABELS, FOCUS_AREA_LABELS } from '@/mobile/ui/text/labels'
 
 export type ExerciseFormValues = z.input<typeof customExerciseFieldsSchema>
 
@@ -30,14 +31,14 @@ type FieldsProps = {
 }
 
 const TYPE_HINTS: Record<CustomExerciseType, string> = {
-  exercise: 'Drawn for the main set of a workout.',
-  hold: 'Held still. Drawn for cool-downs.',
-  move: 'Done in motion. Drawn for warm-ups.',
+  exercise: 'Used in the main set of a workout.',
+  hold: 'Held still. Used in cool-downs.',
+  move: 'Done in motion. Used in warm-ups.',
 }
 
 const SWITCHES = [
   { name: 'isPerSide', label: 'Each side', description: 'You get a cue to switch halfway.' },
-  { name: 'isCardio', label: 'Cardio', description: 'Drawn more often for Fat Burn.' },
+  { name: 'isCardio', label: 'Cardio', description: 'Picked more often for Fat Burn.' },
   { name: 'isHighImpact', label: 'Jumping', description: 'Left out when No jumping is on.' },
   { name: 'isOnFloor', label: 'On the floor', description: 'Grouped with other floor work.' },
 ] as const
@@ -52,7 +53,7 @@ export function ExerciseFormFields({ control, scrolling }: FieldsProps): ReactNo
         scrolling={scrolling}
         name="name"
         label="Name"
-        placeholder="For example, Sissy Squat"
+        placeholder="For example, Duck Walk"
         autoCapitalize="words"
         enterKeyHint="done"
       />
@@ -109,14 +110,8 @@ export function ExerciseFormFields({ control, scrolling }: FieldsProps): ReactNo
         control={control}
         name="equipment"
         render={({ field }) => (
-          <Section label="Equipment (optional)">
-            <MultiSelectChips
-              label="Equipment"
-              options={EQUIPMENT}
-              getOptionLabel={item => EQUIPMENT_LABELS[item]}
-              value={field.value}
-              onChange={field.onChange}
-            />
+          <Section label="Equipment">
+            <EquipmentPicker value={field.value} onChange={field.onChange} />
           </Section>
         )}
       />

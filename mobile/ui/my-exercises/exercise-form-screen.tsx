@@ -65,7 +65,7 @@ export function ExerciseFormScreen({ navigation, route }: ScreenProps<'ExerciseF
   // Leaves in an effect, because the leave confirmation is released only by the render after the save.
   useEffect(() => {
     if (!isSaved) return
-    showSuccessToast(isNew ? 'Exercise added' : 'Changes saved')
+    showSuccessToast(isNew ? 'Exercise added.' : 'Changes saved.')
     navigation.goBack()
   }, [isSaved, isNew, navigation])
 
