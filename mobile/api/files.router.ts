@@ -13,10 +13,10 @@ export const filesRouter = router({
   importFile: procedure.mutation(({ ctx }) => importPickedFile(ctx)),
 
   exportRoutine: procedure.input(routineSchema).mutation(async ({ ctx, input: routine }) => {
-    const text = serializeRoutineFile(routine, createExerciseMap(await ctx.database.read(selectExercises)))
-    if (text === null) return 'no_playable_step'
+    const file = serializeRoutineFile(routine, createExerciseMap(await ctx.database.read(selectExercises)))
+    if (!file.ok) return file.reason
 
-    await ctx.ports.fileTransfer.shareFile({ name: getRoutineFileName(routine.name), text })
+    await ctx.ports.fileTransfer.shareFile({ name: getRoutineFileName(routine.name), text: file.text })
     return 'shared'
   }),
 

@@ -1,6 +1,7 @@
 import type { ImportFailureReason, RestoredCounts } from '@/mobile/api/files/import-file'
 import { BACKUP_FORMAT } from '@/mobile/domain/backup/backup-file'
-import { ROUTINE_FORMAT } from '@/mobile/domain/routine-file/routine-format'
+import { MAX_STEP_COUNT } from '@/mobile/domain/routine-file/file-schemas'
+import { MAX_CUSTOM_EXERCISE_COUNT, ROUTINE_FORMAT } from '@/mobile/domain/routine-file/routine-format'
 import { formatCount } from '@/mobile/ui/text/format'
 
 const BYTES_PER_MEGABYTE = 1024 * 1024
@@ -11,13 +12,18 @@ export const SHARE_ERROR_MESSAGE =
   'The file could not be shared. Check that your phone has free storage, then try again.'
 export const BACKUP_TOO_LARGE_MESSAGE = `A backup can be up to ${BACKUP_LIMIT}. Delete some routines or history, then try again.`
 
+export const EXPORT_FAILURE_MESSAGES = {
+  no_playable_step: 'Every exercise in this routine has been deleted, so there is nothing to export.',
+  too_large: `A routine file can be up to ${ROUTINE_LIMIT}. Shorten the notes of its custom exercises, then try again.`,
+}
+
 export const REJECTION_MESSAGES: Record<ImportFailureReason, string> = {
   not_routine_file: 'This is not a routine file or a backup. Choose a file that was exported from Freshreps.',
   newer_version: 'This file was made by a newer version of Freshreps. Update the app, then try again.',
   damaged: 'This file is damaged or incomplete. Export it again from the phone that made it.',
   unknown_exercise: 'This routine uses an unknown exercise. It may need a newer version of Freshreps.',
   out_of_range: 'A value in this file is out of range, such as a time, a level or the length of a name.',
-  too_large: `This file is too large. A routine can be up to ${ROUTINE_LIMIT}, 2,000 steps and 600 custom exercises, and a backup up to ${BACKUP_LIMIT}.`,
+  too_large: `This file is too large. A routine can be up to ${ROUTINE_LIMIT}, ${MAX_STEP_COUNT} steps and ${MAX_CUSTOM_EXERCISE_COUNT} custom exercises, and a backup up to ${BACKUP_LIMIT}.`,
   unreadable: 'This file could not be read as text. Choose a file that was exported from Freshreps.',
 }
 

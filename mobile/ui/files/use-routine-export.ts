@@ -5,9 +5,7 @@ import type { Routine } from '@/mobile/domain/routine'
 import { useTRPC } from '@/mobile/ui/data/api'
 import { INLINE_ERROR_META } from '@/mobile/ui/data/query-client'
 import { showErrorToast } from '@/mobile/ui/ds/feedback/toast'
-import { SHARE_ERROR_MESSAGE } from '@/mobile/ui/files/file-messages'
-
-const NOTHING_TO_EXPORT_MESSAGE = 'Every exercise in this routine has been deleted, so there is nothing to export.'
+import { EXPORT_FAILURE_MESSAGES, SHARE_ERROR_MESSAGE } from '@/mobile/ui/files/file-messages'
 
 /** `onSettled` is called when the share sheet has closed or has failed to open. */
 export function useRoutineExport(onSettled: () => void): (routine: Routine) => void {
@@ -15,7 +13,7 @@ export function useRoutineExport(onSettled: () => void): (routine: Routine) => v
     useTRPC().files.exportRoutine.mutationOptions({
       meta: INLINE_ERROR_META,
       onSuccess: status => {
-        if (status === 'no_playable_step') showErrorToast(NOTHING_TO_EXPORT_MESSAGE)
+        if (status !== 'shared') showErrorToast(EXPORT_FAILURE_MESSAGES[status])
       },
       onError: () => showErrorToast(SHARE_ERROR_MESSAGE),
       onSettled,
