@@ -1,4 +1,3 @@
-
 import type { HealthStatus } from '@/mobile/domain/health/health-status'
 import { SegmentedControl } from '@/mobile/ui/ds/controls/segmented-control'
 import { Section } from '@/mobile/ui/ds/layout/section'

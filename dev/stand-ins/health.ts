@@ -1,6 +1,7 @@
 import type { HealthStatus } from '@/mobile/domain/health/health-status'
 import type { HealthPort } from '@/mobile/ports/health'
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
+import { Platform } from 'react-native'
 import { match } from 'ts-pattern'
 
 import { openSimulatorPanel } from '@/dev/simulator/panel-state'
@@ -24,7 +25,7 @@ export const useSimulatedHealth = createSimulatorStore<SimulatedHealth>('health'
 /** Neither Expo Go nor the browser has a health store. This one is controlled from the simulator panel. */
 export function createDevHealth(): HealthPort {
   return {
-    storeName: 'Health',
+    storeName: Platform.OS === 'android' ? 'Health Connect' : 'Apple Health',
     permissionInstructions: 'Grant the permission in the device simulator.',
     getStatus: async () => useSimulatedHealth.getState().status,
     async requestPermission() {

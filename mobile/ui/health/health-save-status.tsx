@@ -32,7 +32,7 @@ export function HealthSaveStatus({ session, shouldSaveOnMount }: HealthSaveStatu
       icon: Heart,
       tone: 'secondary',
       title: `Not in ${storeName} yet`,
-      description: 'It will be added with its original date and time.',
+      description: 'It keeps its original date and time.',
       action: { label: 'Save to health', onPress: save },
     },
     denied: {

@@ -35,7 +35,7 @@ export function HealthSettingsSection(): ReactNode {
       tone: 'accent',
       title: 'Not connected',
       description: `Add your workouts and stretches to ${storeName} when you finish them.`,
-      action: { label: `Connect ${storeName}`, onPress: () => permissionRequest.mutate() },
+      action: { label: 'Allow access', onPress: () => permissionRequest.mutate() },
     },
     granted: {
       icon: Check,
