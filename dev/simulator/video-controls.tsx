@@ -1,4 +1,3 @@
-
 import { SegmentedControl } from '@/mobile/ui/ds/controls/segmented-control'
 import { SwitchRow } from '@/mobile/ui/ds/controls/switch-row'
 import { showErrorToast } from '@/mobile/ui/ds/feedback/toast'

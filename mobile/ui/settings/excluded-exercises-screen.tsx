@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import EyeOff from 'lucide-react-native/icons/eye-off'
+import Ban from 'lucide-react-native/icons/ban'
+import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -8,13 +9,12 @@ import { theme } from '@/mobile/theme/theme'
 import { ExerciseRow } from '@/mobile/ui/components/exercise-row'
 import { useExcludedIds, useExercises, useSetExcluded } from '@/mobile/ui/data/use-exercises'
 import { OutlineButton } from '@/mobile/ui/ds/buttons/buttons'
-import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
+import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
 import { EmptyState } from '@/mobile/ui/ds/feedback/states'
 import { showSuccessToast } from '@/mobile/ui/ds/feedback/toast'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
 import { Divider } from '@/mobile/ui/ds/surfaces/card'
-import { Label } from '@/mobile/ui/ds/typography/text'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 
 export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExercises'>): ReactNode {
@@ -37,7 +37,7 @@ export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExe
       </View>
       {excludedExercises.length === 0 ? (
         <EmptyState
-          icon={EyeOff}
+          icon={Ban}
           title="Nothing excluded"
           message="If an exercise doesn’t suit you, open it and exclude it. New workouts will leave it out."
         >
@@ -58,15 +58,13 @@ export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExe
                   onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })}
                 />
               </View>
-              <Touchable
+              <IconButton
                 label={`Include ${exercise.name}`}
+                icon={Undo2}
+                tone="accent"
                 onPress={() => includeExercise(exercise)}
                 style={styles.includeButton}
-              >
-                <Label tone="accent" maxFontSizeMultiplier={1.2}>
-                  Include
-                </Label>
-              </Touchable>
+              />
             </View>
           )}
         />
@@ -78,10 +76,5 @@ export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExe
 const styles = StyleSheet.create({
   header: { paddingBottom: theme.spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
-  includeButton: {
-    justifyContent: 'center',
-    paddingHorizontal: theme.spacing.md,
-    borderRadius: theme.radius.control,
-    backgroundColor: theme.colors.accentSurface,
-  },
+  includeButton: { borderRadius: theme.radius.control, backgroundColor: theme.colors.accentSurface },
 })

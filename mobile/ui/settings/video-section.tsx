@@ -1,5 +1,5 @@
 import HardDrive from 'lucide-react-native/icons/hard-drive'
-import Trash from 'lucide-react-native/icons/trash'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import { type ReactNode, useState } from 'react'
 import { View } from 'react-native'
 
@@ -68,7 +68,7 @@ function DownloadsCard(): ReactNode {
           />
         </View>
         {summary && summary.readyCount > 0 && (
-          <ActionRow icon={Trash} tone="danger" label="Delete all downloads" onPress={() => setIsConfirming(true)} />
+          <ActionRow icon={Trash2} tone="danger" label="Delete all downloads" onPress={() => setIsConfirming(true)} />
         )}
       </RowCard>
       {summary && isConfirming && (

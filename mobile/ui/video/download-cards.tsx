@@ -1,4 +1,4 @@
-import Trash from 'lucide-react-native/icons/trash'
+import Trash2 from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
 import type { Exercise } from '@/mobile/domain/exercise'
@@ -29,7 +29,7 @@ export function ExerciseDownloadCard({ exercise }: { exercise: Exercise }): Reac
       <DownloadRow exerciseIds={[exercise.id]} label="Download video">
         <IconButton
           label="Delete download"
-          icon={Trash}
+          icon={Trash2}
           tone="secondary"
           onPress={() => actions.delete(exercise.id)}
           style={downloadRowStyles.endButton}
