@@ -37,7 +37,7 @@ test('clearing after no matches resets the search and the filters', async () => 
 test('the detail shows the level and the equipment', async () => {
   await searchLibrary('toes to bar')
   await pressButton('Toes-to-Bar')
-  expect(screen.getByText('Advanced')).toBeOnTheScreen()
+  expect(await screen.findByText('Advanced')).toBeOnTheScreen()
   expect(screen.getByText('Pull-up bar')).toBeOnTheScreen()
 })
 

@@ -56,7 +56,8 @@ const styles = StyleSheet.create({
     backgroundColor: theme.colors.card,
   },
   poster: { alignItems: 'center' },
-  excludedPoster: { opacity: theme.opacity.disabled },
+  // Any dimmer, and the letters of a monogram fall below the minimum contrast.
+  excludedPoster: { opacity: 0.6 },
   name: { flexGrow: 1 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.xs },
   summary: { flex: 1 },
