@@ -8,9 +8,11 @@ import type { Ports } from '@/mobile/ports/ports'
 import { TRPCProvider } from '@/mobile/ui/data/api'
 import { PortsContext } from '@/mobile/ui/data/ports-context'
 import { ToastHost } from '@/mobile/ui/ds/feedback/toast'
+import { HealthRationaleHandler } from '@/mobile/ui/health/health-rationale-handler'
 import { ResumePrompt } from '@/mobile/ui/player/resume-prompt'
 import { StackNavigator } from '@/mobile/ui/root/stack-navigator'
 import { StartupGate } from '@/mobile/ui/root/startup-gate'
+import { WatchBridge } from '@/mobile/ui/watch/watch-bridge'
 
 export function App({ ports }: { ports: Ports }): ReactNode {
   return (
@@ -23,6 +25,8 @@ export function App({ ports }: { ports: Ports }): ReactNode {
               <QueryClientProvider client={queryClient}>
                 <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
                   <StackNavigator>
+                    <HealthRationaleHandler />
+                    <WatchBridge />
                     {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
                   </StackNavigator>
                 </TRPCProvider>

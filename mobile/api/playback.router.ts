@@ -7,9 +7,21 @@ import {
   selectLatestActiveWorkout,
   updateActiveWorkout,
 } from '@/mobile/db/active-workout.dao'
-import { insertSession } from '@/mobile/db/session.dao'
+import type { Queryable } from '@/mobile/db/database'
+import { insertSession, selectSession } from '@/mobile/db/session.dao'
+import { selectWatchWorkout, upsertSession } from '@/mobile/db/watch.dao'
 import { activeWorkoutSchema } from '@/mobile/domain/playback/playback-state'
-import { isEmptySession, sessionSchema } from '@/mobile/domain/session'
+import { isEmptySession, type Session, sessionSchema } from '@/mobile/domain/session'
+import { keepLongerProgress } from '@/mobile/domain/watch/watch-result'
+
+/** The health writer comes from the database, where the hand-over to the watch is recorded, not from the caller. */
+async function storeSession(db: Queryable, session: Session): Promise<void> {
+  const watchWorkout = await selectWatchWorkout(db, session.id)
+  const storedSession = await selectSession(db, session.id)
+  if (storedSession) return upsertSession(db, keepLongerProgress(storedSession, session))
+
+  await insertSession(db, { ...session, healthWriter: watchWorkout && !watchWorkout.hasResult ? 'watch' : 'phone' })
+}
 
 export const playbackRouter = router({
   getActiveWorkout: procedure.query(({ ctx }) => ctx.database.read(selectLatestActiveWorkout)),
@@ -27,7 +39,7 @@ export const playbackRouter = router({
   /** Replaces the active workout with its session. Idempotent. */
   end: procedure.input(sessionSchema).mutation(({ ctx, input }) =>
     ctx.database.write(async db => {
-      if (!isEmptySession(input)) await insertSession(db, input)
+      if (!isEmptySession(input)) await storeSession(db, input)
       await deleteActiveWorkout(db, input.id)
     }),
   ),

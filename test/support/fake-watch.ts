@@ -1,5 +1,12 @@
-import type { WatchPort } from '@/mobile/ports/watch'
+import { createStore } from 'zustand'
 
-export function createFakeWatch(): WatchPort {
-  return {}
+import { createSimulatedWatch } from '@/dev/stand-ins/simulated-watch/simulated-watch'
+import { INITIAL_WATCH_STATE } from '@/dev/stand-ins/simulated-watch/state'
+import { createWatchClient } from '@/mobile/adapters/watch-client'
+
+/** The real client over a simulated watch, which is not paired until a test calls `setConnection`. */
+export function createFakeWatch() {
+  const store = createStore(() => INITIAL_WATCH_STATE)
+  const simulatedWatch = createSimulatedWatch(store)
+  return { ...createWatchClient(simulatedWatch.transport), ...simulatedWatch, store }
 }

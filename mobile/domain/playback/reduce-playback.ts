@@ -4,7 +4,10 @@ import { type Cue, listStepCues } from '@/mobile/domain/playback/cues'
 import { getRemainingMs, isTerminalStatus, type PlaybackState } from '@/mobile/domain/playback/playback-state'
 import { advanceTime, returnToPreviousStep, skipStep } from '@/mobile/domain/playback/step-transitions'
 
-export type PlaybackEvent = { type: 'tick' | 'pause' | 'resume' | 'skip' | 'previous' | 'exit' }
+export type PlaybackControl = 'tick' | 'pause' | 'resume' | 'skip' | 'previous' | 'exit'
+export type PlaybackProgress = Pick<PlaybackState, 'status' | 'position'>
+/** `sync` replaces the progress with that of another device. */
+export type PlaybackEvent = { type: PlaybackControl } | { type: 'sync'; progress: PlaybackProgress }
 export type PlaybackResult = { state: PlaybackState; cues: Cue[] }
 
 /** A cue that is later than this is dropped: it would tell the user something that is no longer true. */
@@ -57,6 +60,7 @@ export function reducePlayback(previousState: PlaybackState, event: PlaybackEven
     .with({ type: 'skip' }, () => startStep(skipStep(state)))
     .with({ type: 'previous' }, () => startStep(returnToPreviousStep(state)))
     .with({ type: 'exit' }, () => ({ state: { ...state, status: 'exited' }, cues: [] }))
+    .with({ type: 'sync' }, ({ progress }) => startStep({ ...state, ...progress }))
     .exhaustive()
 }
 

@@ -14,6 +14,7 @@ import { PlayerHeader } from '@/mobile/ui/player/player-header'
 import { StepCaption } from '@/mobile/ui/player/step-caption'
 import { presentStep } from '@/mobile/ui/player/step-presentation'
 import { useAnnouncement } from '@/mobile/ui/player/use-announcement'
+import { useBackgroundPause } from '@/mobile/ui/player/use-background-pause'
 import { useCuePlayer } from '@/mobile/ui/player/use-cue-player'
 import { useEndWorkout } from '@/mobile/ui/player/use-end-workout'
 import { useExitConfirmation } from '@/mobile/ui/player/use-exit-confirmation'
@@ -21,11 +22,14 @@ import { usePlayback } from '@/mobile/ui/player/use-playback'
 import { useStoredPosition } from '@/mobile/ui/player/use-stored-position'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 import { ExerciseDemo } from '@/mobile/ui/video/exercise-demo'
+import { useWatchLink } from '@/mobile/ui/watch/use-watch-link'
+import { WatchStatusBar } from '@/mobile/ui/watch/watch-status-bar'
 
 export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   // A double tap on Start replaces the route's params. The first workout keeps playing.
   const [activeWorkout] = useState(route.params.activeWorkout)
-  const playback = usePlayback(activeWorkout, useCuePlayer())
+  const watchLink = useWatchLink(activeWorkout, usePlayback(activeWorkout, useCuePlayer()))
+  const { playback } = watchLink
   const { store, dispatch } = playback
   const status = useStore(store, state => state.status)
   const stepIndex = useStore(store, state => state.position.stepIndex)
@@ -35,6 +39,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   const endWorkout = useEndWorkout()
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+  useBackgroundPause(watchLink)
   useStoredPosition(activeWorkout, store)
   useAnnouncement(step.announcement)
 
@@ -57,6 +62,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
           workStepCount={step.workStepCount}
           onExit={exitConfirmation.askToExit}
         />
+        <WatchStatusBar link={watchLink} />
         <ExerciseDemo
           exercise={step.exercise}
           nextExercise={step.followingExercise}

@@ -8,12 +8,14 @@ import { useTRPC } from '@/mobile/ui/data/api'
 import { OutlineButton, PrimaryButton } from '@/mobile/ui/ds/buttons/buttons'
 import { Dialog } from '@/mobile/ui/ds/modals/dialog'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
+import { useWatchTakeover } from '@/mobile/ui/watch/use-watch-message'
 
 /** Offered at launch when the app was killed during a workout. */
 export function ResumePrompt({ activeWorkout }: { activeWorkout: ActiveWorkout }): ReactNode {
   const navigation = useStackNavigation()
   const [isOpen, setIsOpen] = useState(true)
   const { mutate: discardWorkout } = useMutation(useTRPC().playback.end.mutationOptions())
+  useWatchTakeover(activeWorkout.workout.id, () => setIsOpen(false))
   if (!isOpen) return null
 
   function resumeWorkout(): void {

@@ -1,5 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react'
-import { AppState } from 'react-native'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { createStore, type StoreApi } from 'zustand'
 
 import type { Cue } from '@/mobile/domain/playback/cues'
@@ -11,6 +10,7 @@ export type PlaybackStore = StoreApi<PlaybackState>
 
 export type Playback = {
   store: PlaybackStore
+  /** The same function in every render. */
   dispatch: (event: PlaybackEvent) => void
 }
 
@@ -22,33 +22,34 @@ function readMonotonicClock(): number {
 /** Runs the playback state machine on the clock, from mount until unmount. `onCue` is called before any render. */
 export function usePlayback(activeWorkout: ActiveWorkout, onCue: (cue: Cue) => void): Playback {
   const [store] = useState(() => createStore(() => createPlaybackState(activeWorkout)))
+  const onCueRef = useRef(onCue)
+  useEffect(() => {
+    onCueRef.current = onCue
+  })
 
-  function dispatch(event: PlaybackEvent): void {
-    const { state, cues } = reducePlayback(store.getState(), event, readMonotonicClock())
-    cues.forEach(cue => onCue(cue))
-    store.setState(state)
-  }
-  const dispatchFromEffect = useEffectEvent(dispatch)
+  const dispatch = useCallback(
+    (event: PlaybackEvent) => {
+      const { state, cues } = reducePlayback(store.getState(), event, readMonotonicClock())
+      cues.forEach(cue => onCueRef.current(cue))
+      store.setState(state)
+    },
+    [store],
+  )
 
   useEffect(() => {
     let tickTimeout: ReturnType<typeof setTimeout> | undefined
     const unsubscribe = store.subscribe(state => {
       clearTimeout(tickTimeout)
       if (state.status !== 'running') return
-      tickTimeout = setTimeout(() => dispatchFromEffect({ type: 'tick' }), getNextTickMs(state) - readMonotonicClock())
+      tickTimeout = setTimeout(() => dispatch({ type: 'tick' }), getNextTickMs(state) - readMonotonicClock())
     })
-    // `inactive` is only an overlay such as Control Center, under which the workout continues.
-    const appStateSubscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') dispatchFromEffect({ type: 'pause' })
-    })
-    dispatchFromEffect({ type: 'resume' })
+    dispatch({ type: 'resume' })
 
     return () => {
       unsubscribe()
       clearTimeout(tickTimeout)
-      appStateSubscription.remove()
     }
-  }, [store])
+  }, [store, dispatch])
 
   return { store, dispatch }
 }

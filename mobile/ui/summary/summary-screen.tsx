@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { type ReactNode, useEffect } from 'react'
 
 import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
@@ -13,18 +13,24 @@ import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 import { SummaryHero } from '@/mobile/ui/summary/summary-hero'
 import { formatClock } from '@/mobile/ui/text/format'
+import { WatchStats } from '@/mobile/ui/watch/watch-stats'
 
 /** Stores the session, and only then hands it to the health store. */
 export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): ReactNode {
-  const { session } = route.params
+  const trpc = useTRPC()
+  const endedSession = route.params.session
   const {
     mutate: storeSession,
     isSuccess,
     isError,
-  } = useMutation(
-    useTRPC().playback.end.mutationOptions({ meta: INLINE_ERROR_META, onSuccess: useInvalidate('history') }),
-  )
-  useEffect(() => storeSession(session), [session, storeSession])
+  } = useMutation(trpc.playback.end.mutationOptions({ meta: INLINE_ERROR_META, onSuccess: useInvalidate('history') }))
+  useEffect(() => storeSession(endedSession), [endedSession, storeSession])
+
+  // The stored session has the health writer, and changes when the watch's result arrives.
+  const storedSession = useQuery(
+    trpc.history.get.queryOptions({ sessionId: endedSession.id }, { enabled: isSuccess }),
+  ).data
+  const session = storedSession ?? endedSession
 
   return (
     <Screen>
@@ -40,15 +46,16 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
           />
           <RoutineTimeline steps={session.steps} height={26} />
         </Card>
+        <WatchStats session={session} />
         {isError && (
           <Notice
             tone="danger"
             message="This could not be added to your history. Check that your phone has free storage."
           >
-            <TextButton label="Try again" onPress={() => storeSession(session)} />
+            <TextButton label="Try again" onPress={() => storeSession(endedSession)} />
           </Notice>
         )}
-        {isSuccess && <HealthSaveStatus session={session} shouldSaveOnMount />}
+        {storedSession && <HealthSaveStatus session={storedSession} shouldSaveOnMount />}
       </ScrollContent>
       <Footer>
         <PrimaryButton label="Done" onPress={() => navigation.goBack()} style={layoutStyles.fill} />

@@ -1,0 +1,35 @@
+import { useSuspenseQuery } from '@tanstack/react-query'
+import { useEffect } from 'react'
+import { create } from 'zustand'
+
+import { createWorkout } from '@/mobile/domain/playback/workout'
+import type { Routine } from '@/mobile/domain/routine'
+import { createWatchRoutine } from '@/mobile/domain/watch/watch-routine'
+import { useTRPC } from '@/mobile/ui/data/api'
+import { usePorts } from '@/mobile/ui/data/ports-context'
+import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
+import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
+import { getRoutineTitle } from '@/mobile/ui/text/labels'
+
+const useOpenedRoutine = create<{ routine: Routine | null }>(() => ({ routine: null }))
+
+/** Makes `routine` the watch's current routine, which it stays after the caller unmounts. */
+export function useWatchRoutine(routine: Routine): void {
+  useEffect(() => useOpenedRoutine.setState({ routine }), [routine])
+}
+
+/** Sends the current routine again whenever it, its exercises or the settings change. At launch it is the last draft. */
+export function useWatchRoutineSync(): void {
+  const { watch } = usePorts()
+  const { draft } = useSuspenseQuery(useTRPC().generator.getState.queryOptions()).data
+  const routine = useOpenedRoutine(state => state.routine) ?? draft
+  const exercises = useExerciseMap()
+  const { getReadySec, haptics } = useAppSettings()
+
+  useEffect(() => {
+    const workout = routine && createWorkout({ id: routine.id, title: getRoutineTitle(routine), routine, exercises })
+    watch.setRoutine(workout && createWatchRoutine(workout, { getReadySec, haptics }))
+  }, [watch, routine, exercises, getReadySec, haptics])
+
+  useEffect(() => () => useOpenedRoutine.setState({ routine: null }), [])
+}
