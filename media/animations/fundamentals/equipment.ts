@@ -29,9 +29,9 @@ export const animations: Animation[] = [
   {
     id: 'band-pull-apart',
     muscles: ['rearDeltoids', 'upperBack'],
-    camera: { azimuth: 32, elevation: 14 },
+    camera: { azimuth: 122, elevation: 22 },
     props: [{ kind: 'band', path: ['leftHand', 'rightHand'] }],
-    base: extendPose(standing, { arms: { flex: 86, abduct: 2, bend: 5, pronate: 90, shape: 'fist' } }),
+    base: extendPose(standing, { arms: { flex: 86, abduct: 2, rotate: -60, bend: 5, pronate: 30, shape: 'fist' } }),
     keyframes: [
       { duration: 1.2, hold: 0.2, arms: { protract: 1 } },
       { duration: 1.2, hold: 0.4, arms: { abduct: 72, protract: -2 } },

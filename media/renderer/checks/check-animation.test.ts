@@ -13,24 +13,24 @@ function checkKeyframe(keyframe, options = {}) {
 }
 
 test.each([
-  ['standing', []],
-  ['highPlank', []],
-  ['forearmPlank', []],
-  ['kneePlank', []],
-  ['sidePlank', []],
-  ['quadruped', []],
-  ['supine', []],
-  ['hookLying', []],
-  ['prone', []],
-  ['sideLying', []],
-  ['tallKneeling', []],
-  ['halfKneeling', []],
-  ['seated', []],
-  ['hanging', [basePoses.pullUpBar]],
-  ['seatedOnBench', [basePoses.benchAcross]],
-  ['lyingOnBench', [basePoses.benchLengthwise]],
-])('the base pose %s has no fault', (name, props) => {
-  expect(checkKeyframe({}, { base: basePoses[name], props })).toBe('')
+  ['standing', basePoses.standing, []],
+  ['highPlank', basePoses.highPlank, []],
+  ['forearmPlank', basePoses.forearmPlank, []],
+  ['kneePlank', basePoses.kneePlank, []],
+  ['sidePlank', basePoses.sidePlank, []],
+  ['quadruped', basePoses.quadruped, []],
+  ['supine', basePoses.supine, []],
+  ['hookLying', basePoses.hookLying, []],
+  ['prone', basePoses.prone, []],
+  ['sideLying', basePoses.sideLying, []],
+  ['tallKneeling', basePoses.tallKneeling, []],
+  ['halfKneeling', basePoses.halfKneeling, []],
+  ['seated', basePoses.seated, []],
+  ['hanging', basePoses.hanging, [basePoses.pullUpBar]],
+  ['seatedOnBench', basePoses.seatedOnBench, [basePoses.benchAcross]],
+  ['lyingOnBench', basePoses.lyingOnBench, [basePoses.benchLengthwise]],
+])('the base pose %s has no fault', (_name, base, props) => {
+  expect(checkKeyframe({}, { base, props })).toBe('')
 })
 
 test('reports a target that is out of reach, with its distance', () => {

@@ -22,6 +22,9 @@ export interface Span<Value> {
 const MAXIMUM_FLEX_CHANGE = 270
 const MINIMUM_STEP_LENGTH = 3
 
+/** A foot that leaves the floor at full speed would make a straight knee snap forward. */
+const STEP_EASING_EXPONENT = 1.7
+
 /** Directions that differ by more than this are blended as rotations, because their components would pass near 0. */
 const MAXIMUM_VECTOR_ANGLE = 50 * RADIANS_PER_DEGREE
 
@@ -120,7 +123,7 @@ export function interpolateLimb(span: Span<LimbGoal>, progress: number): LimbSam
     mapSpan(goalSpan, goal => goal.values),
     progress,
   )
-  values.lift += getStepHeight(start, finish) * Math.sin(Math.PI * progress)
+  values.lift += getStepHeight(start, finish) * Math.sin(Math.PI * progress) ** STEP_EASING_EXPONENT
   if (start.mode === 'planted' || start.mode === 'target') {
     Object.assign(values, interpolateDeclaredBend(start.values, finish.values, progress))
   }

@@ -1,4 +1,4 @@
-import { range, sumBy, union } from 'es-toolkit'
+import { range, sumBy, uniq } from 'es-toolkit'
 
 import type { Animation } from '@/media/renderer/authoring/types'
 import { FRAME_RATE } from '@/media/renderer/dimensions'
@@ -9,6 +9,7 @@ import {
   type KeyframeGoal,
   type LimbName,
   mapLimbs,
+  type TorsoChannel,
   type TorsoValues,
 } from '@/media/renderer/kinematics/goals'
 import {
@@ -159,7 +160,7 @@ function solveTransition(
       raisedLimbs,
     )
   }
-  const freeChannels = union(union(start.goal.freeChannels, finish.goal.freeChannels), ['y', 'z'])
+  const freeChannels = uniq<TorsoChannel>([...start.goal.freeChannels, ...finish.goal.freeChannels, 'y', 'z'])
   const skeleton = solveSkeleton(solveTorso(torso, freeChannels, limbs, constraints), limbs)
   for (const { position } of listTransforms(skeleton)) position.y += hopHeight
   return skeleton

@@ -97,16 +97,8 @@ function solveLimbSample({ goal, blend }: LimbSample, solveGoal: (goal: LimbGoal
   const finish = solveGoal(blend.goal)
   if (isOnSurface(goal) && isOnSurface(blend.goal)) return blendOnSurface(start, finish, blend.weight)
   const limb = blendLimbs(start, finish, blend.weight)
-  const isSwinging = isOnSurface(goal) !== isOnSurface(blend.goal)
-  return raiseAboveFloor(
-    limb,
-    isSwinging ? SWING_CLEARANCE * Math.sin(Math.PI * Math.sqrt(getSwingProgress(goal, blend.weight))) : 0,
-  )
-}
-
-/** Returns 0 at the planted end of a blend and 1 at the free end. */
-function getSwingProgress(startGoal: LimbGoal, weight: number): number {
-  return isOnSurface(startGoal) ? weight : 1 - weight
+  const isSwinging = isOnSurface(goal) || isOnSurface(blend.goal)
+  return raiseAboveFloor(limb, isSwinging ? SWING_CLEARANCE * Math.sin(Math.PI * blend.weight) : 0)
 }
 
 /** A limb whose space is another limb is solved after that limb. */

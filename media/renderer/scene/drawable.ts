@@ -17,6 +17,8 @@ export interface Drawable {
   paint: Paint
   /** Whether the triangles are clockwise. */
   isMirrored: boolean
+  /** Whether adjacent triangles may differ in shade, so that the edge between them needs antialiasing. */
+  isFaceted?: boolean
 }
 
 export const COLORS = {

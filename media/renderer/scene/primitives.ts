@@ -23,6 +23,7 @@ function createDrawable(geometry: BufferGeometry, color: number): Drawable {
       muscleRelief: ones,
     },
     isMirrored: false,
+    isFaceted: true,
   }
 }
 

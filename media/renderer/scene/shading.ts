@@ -75,15 +75,22 @@ function shadePoint({ drawable: { paint }, lights }: LitLayer, point: SurfacePoi
   )
 }
 
-/** Whether the 2 × 2 samples from `sample` show one smooth surface. An empty sample has an inverse depth of 0. */
-function isInterior({ size, inverseDepths, triangles }: SampleBuffer, sample: number): boolean {
+/** Whether the 2 × 2 samples from `sample` show one smooth surface. */
+function isInterior({ size, inverseDepths, triangles }: SampleBuffer, sample: number, layers: Layer[]): boolean {
+  const triangle = readInteger(triangles, sample)
+  if (triangle === NO_TRIANGLE) return false
+  const differingBits =
+    (triangle ^ readInteger(triangles, sample + 1)) |
+    (triangle ^ readInteger(triangles, sample + size)) |
+    (triangle ^ readInteger(triangles, sample + size + 1))
+  if (differingBits === 0) return true
+  if (differingBits >> LAYER_SHIFT !== 0 || layers[triangle >> LAYER_SHIFT]?.drawable.isFaceted) return false
   const depth = readFloat(inverseDepths, sample)
   const depthRange =
     Math.abs(readFloat(inverseDepths, sample + 1) - depth) +
     Math.abs(readFloat(inverseDepths, sample + size) - depth) +
     Math.abs(readFloat(inverseDepths, sample + size + 1) - depth)
-  const isOneLayer = (readInteger(triangles, sample) ^ readInteger(triangles, sample + size + 1)) >> LAYER_SHIFT === 0
-  return isOneLayer && depthRange < DEPTH_CONTINUITY * depth
+  return depthRange < DEPTH_CONTINUITY * depth
 }
 
 /** Draws the layers over `image` with multisampling: an interior pixel is shaded once, and an edge at each sample. */
@@ -96,7 +103,7 @@ export function shadeSamples(image: Image, samples: SampleBuffer, layers: LitLay
       const upperPair = (triangles[sample] as number) & (triangles[sample + 1] as number)
       const lowerPair = (triangles[sample + size] as number) & (triangles[sample + size + 1] as number)
       if ((upperPair & lowerPair) === NO_TRIANGLE) continue
-      const sampleCount = isInterior(samples, sample) ? 1 : 4
+      const sampleCount = isInterior(samples, sample, layers) ? 1 : 4
       let coveredCount = 0
       let color = 0
       for (let corner = 0; corner < sampleCount; corner++) {
