@@ -28,8 +28,8 @@ export const animations: Animation[] = [
   },
   {
     id: 'band-pull-apart',
-    muscles: ['rearDeltoids', 'upperBack'],
-    camera: { azimuth: 122, elevation: 22 },
+    muscles: ['rearDeltoids', 'sideDeltoids', 'upperBack'],
+    camera: { azimuth: 35, elevation: 20 },
     props: [{ kind: 'band', path: ['leftHand', 'rightHand'] }],
     base: extendPose(standing, { arms: { flex: 86, abduct: 2, rotate: -60, bend: 5, pronate: 30, shape: 'fist' } }),
     keyframes: [
