@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test'
 
 import { clickButton, openApp, openTab } from '@/test/e2e/support/app'
+import { openHistory } from '@/test/e2e/support/files'
 import {
   completeShortWorkout,
   expectOneHealthEntry,
@@ -30,7 +31,7 @@ test('a workout survives a hung health store and a restart, and is saved from Hi
   await openApp(page)
   await setHealthWrites(page, 'Writes succeed')
   await openTab(page, 'Saved')
-  await page.getByRole('radio', { name: 'History' }).click()
+  await openHistory(page)
   await clickButton(page, /, 20 seconds$/)
   await clickButton(page, 'Save to health')
   await expect(page.getByText('Saved to health')).toBeVisible()

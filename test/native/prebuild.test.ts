@@ -55,6 +55,12 @@ describe('iOS', () => {
     expect(xcodeProject.match(/(?<=DEVELOPMENT_TEAM = )\w+/g)).toEqual(Array(4).fill(APPLE_TEAM_ID))
   })
 
+  it('links the WatchConnectivity module', async () => {
+    expect(await project.resolveModules('apple')).toContainEqual(
+      expect.objectContaining({ packageName: 'watch-connectivity' }),
+    )
+  })
+
   it('links the subscriber that excludes the data from backups', async () => {
     expect(await project.resolveModules('apple')).toContainEqual(
       expect.objectContaining({ appDelegateSubscribers: ['BackupExclusionAppDelegateSubscriber'] }),

@@ -83,8 +83,8 @@ test('the privacy policy link of Health Connect launches the app on the Privacy 
 })
 
 test('the privacy policy link of Health Connect opens the Privacy screen in the running app', async () => {
+  const addEventListener = jest.mocked(Linking.addEventListener).mockClear()
   await renderApp()
-  const [, handleUrl] = jest.mocked(Linking.addEventListener).mock.lastCall!
-  act(() => handleUrl({ url: 'freshreps://privacy' }))
+  await act(async () => addEventListener.mock.calls.forEach(([, listener]) => listener({ url: 'freshreps://privacy' })))
   expect(await screen.findByText('Health is your choice')).toBeOnTheScreen()
 })

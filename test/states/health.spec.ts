@@ -1,6 +1,7 @@
 import { type Page, test } from '@playwright/test'
 
 import { clickButton, openApp, openTab } from '@/test/e2e/support/app'
+import { openHistory } from '@/test/e2e/support/files'
 import { generateWorkout, SHORT_WORKOUT } from '@/test/e2e/support/generate'
 import { completeShortWorkout, setHealthPermission, setHealthWrites } from '@/test/e2e/support/health'
 import { openSimulator } from '@/test/e2e/support/simulator'
@@ -44,7 +45,7 @@ test('an unsaved session in History', async ({ page }) => {
   await page.getByText('Couldn’t save to health').waitFor()
   await openApp(page)
   await openTab(page, 'Saved')
-  await page.getByRole('radio', { name: 'History' }).click()
+  await openHistory(page)
   await clickButton(page, /, 20 seconds$/)
   await captureHealthCard(page, 'Not in Apple Health yet', 'session-detail-health-unsaved')
 })
