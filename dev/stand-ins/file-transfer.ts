@@ -1,8 +1,8 @@
+import { createFileTransferAdapter } from '@/mobile/adapters/file-transfer'
+import type { FileTransferPort } from '@/mobile/ports/file-transfer'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Platform } from 'react-native'
 
-import { createFileTransferAdapter } from '@/mobile/adapters/file-transfer'
-import type { FileTransferPort } from '@/mobile/ports/file-transfer'
 
 /** A download replaces the share sheet. */
 const browserFileTransfer: FileTransferPort = {

@@ -90,7 +90,9 @@ test('import results', async ({ page }) => {
 
 test('the backup section while it restores', async ({ page }) => {
   await clickButton(page, 'Settings')
-  await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Restore')])
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), clickButton(page, 'Restore')])
+  // The picker is never answered. Its input is the browser's, not part of the screen.
+  await chooser.element().evaluate(input => input.parentNode?.removeChild(input))
   await page.getByText('Restoring…').scrollIntoViewIfNeeded()
   await captureState(page, 'backup-restoring')
 })

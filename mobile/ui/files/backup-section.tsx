@@ -17,7 +17,7 @@ import { ImportResultDialog } from '@/mobile/ui/files/import-result-dialog'
 import { useFileImport } from '@/mobile/ui/files/use-file-import'
 
 const BACKUP_DESCRIPTION = 'Routines, custom exercises, history and settings in one file'
-const RESTORE_DESCRIPTION = 'Adds a backup to this phone and deletes nothing'
+const RESTORE_DESCRIPTION = 'Adds a backup and deletes nothing'
 
 export function BackupSection(): ReactNode {
   const fileImport = useFileImport()

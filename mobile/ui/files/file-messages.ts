@@ -5,8 +5,8 @@ import { MAX_CUSTOM_EXERCISE_COUNT, ROUTINE_FORMAT } from '@/mobile/domain/routi
 import { formatCount } from '@/mobile/ui/text/format'
 
 const BYTES_PER_MEGABYTE = 1024 * 1024
-const ROUTINE_LIMIT = `${ROUTINE_FORMAT.maxByteCount / BYTES_PER_MEGABYTE} MB`
-const BACKUP_LIMIT = `${BACKUP_FORMAT.maxByteCount / BYTES_PER_MEGABYTE} MB`
+const ROUTINE_LIMIT = `${ROUTINE_FORMAT.maxByteCount / BYTES_PER_MEGABYTE}\u00a0MB`
+const BACKUP_LIMIT = `${BACKUP_FORMAT.maxByteCount / BYTES_PER_MEGABYTE}\u00a0MB`
 
 export const SHARE_ERROR_MESSAGE =
   'The file could not be shared. Check that your phone has free storage, then try again.'

@@ -20,7 +20,7 @@ export const ActivityCard = memo(function ActivityCard({ sessions, today }: Acti
   const thisWeek = sumActivity(weeks.slice(-1))
   const allWeeks = sumActivity(weeks)
   const sessionTotal = formatCount(allWeeks.sessionCount, 'workout')
-  const minuteTotal = formatCount(roundToMinutes(allWeeks.activeSec), 'minute')
+  const minuteTotal = `${roundToMinutes(allWeeks.activeSec)} min`
 
   return (
     <Card>
@@ -34,7 +34,7 @@ export const ActivityCard = memo(function ActivityCard({ sessions, today }: Acti
       />
       <Divider />
       <ActivityGrid weeks={weeks} today={today} />
-      <Caption>{`${sessionTotal} and ${minuteTotal} in ${ACTIVITY_WEEK_COUNT} weeks`}</Caption>
+      <Caption>{`${ACTIVITY_WEEK_COUNT} weeks · ${sessionTotal} · ${minuteTotal}`}</Caption>
     </Card>
   )
 })

@@ -1,3 +1,6 @@
+import type { LucideIcon } from 'lucide-react-native'
+import Flame from 'lucide-react-native/icons/flame'
+import HeartPulse from 'lucide-react-native/icons/heart-pulse'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -6,22 +9,25 @@ import { theme } from '@/mobile/theme/theme'
 import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
 import { ScreenHeader } from '@/mobile/ui/ds/layout/headers'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
-import { type Stat, StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
-import { Label } from '@/mobile/ui/ds/typography/text'
+import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
+import { BodyStrong, Label } from '@/mobile/ui/ds/typography/text'
 import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
+import { SaveSessionButton } from '@/mobile/ui/history/save-session-button'
 import { formatDate, formatTime } from '@/mobile/ui/text/dates'
 import { formatClock } from '@/mobile/ui/text/format'
 
-function listMetricStats({ avgHr, kcal }: Session): Stat[] {
-  return [
-    ...(avgHr === null ? [] : [{ label: 'Average bpm', value: String(Math.round(avgHr)) }]),
-    ...(kcal === null ? [] : [{ label: 'Active kcal', value: String(Math.round(kcal)) }]),
-  ]
+function Metric({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactNode {
+  return (
+    <View style={styles.metric}>
+      <Icon size={18} color={theme.colors.accent} />
+      <BodyStrong>{text}</BodyStrong>
+    </View>
+  )
 }
 
 /** Everything above the exercise list of a past session. */
 export function SessionOverview({ session }: { session: Session }): ReactNode {
-  const metricStats = listMetricStats(session)
+  const { avgHr, kcal } = session
   return (
     <View style={styles.overview}>
       <ScreenHeader
@@ -39,15 +45,32 @@ export function SessionOverview({ session }: { session: Session }): ReactNode {
             { label: 'Skipped', value: String(session.skippedSteps) },
           ]}
         />
-        {metricStats.length > 0 && <StatRow stats={metricStats} />}
         <RoutineTimeline steps={session.steps} height={24} />
+        {(avgHr !== null || kcal !== null) && (
+          <View style={styles.metrics}>
+            {avgHr !== null && <Metric icon={HeartPulse} text={`${Math.round(avgHr)} bpm average`} />}
+            {kcal !== null && <Metric icon={Flame} text={`${Math.round(kcal)} kcal`} />}
+          </View>
+        )}
       </Card>
       <HealthSaveStatus session={session} shouldSaveOnMount={false} />
-      <Label role="heading">Exercises</Label>
+      <View style={styles.listHeader}>
+        <Label role="heading">Exercises</Label>
+        <SaveSessionButton session={session} />
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   overview: { gap: theme.spacing.lg },
+  listHeader: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: theme.spacing.lg,
+  },
+  metrics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: theme.spacing.xl },
+  metric: { flexDirection: 'row', alignItems: 'center', gap: theme.spacing.sm },
 })

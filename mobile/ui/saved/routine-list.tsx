@@ -31,12 +31,16 @@ const RoutineRow = memo(function RoutineRow({ routine, exercises, onAction }: Ro
   return (
     <View style={styles.row}>
       <RoutineSwipeActions routineId={routine.id} onAction={action => onAction(action, routine)}>
-        <RoutineCard
-          routine={routine}
-          exercises={exercises}
-          onOpen={() => navigation.navigate('Preview', { routine })}
-          onShowMenu={() => onAction('menu', routine)}
-        />
+        {isRevealed => (
+          <RoutineCard
+            routine={routine}
+            exercises={exercises}
+            onOpen={() => {
+              if (!isRevealed) navigation.navigate('Preview', { routine })
+            }}
+            onShowMenu={() => onAction('menu', routine)}
+          />
+        )}
       </RoutineSwipeActions>
     </View>
   )

@@ -1,4 +1,5 @@
-import { type PropsWithChildren, type ReactNode, useEffect, useRef, useState } from 'react'
+import { useRecyclingState } from '@shopify/flash-list'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable'
 
@@ -9,15 +10,19 @@ import { ROUTINE_ACTIONS, type RoutineAction } from '@/mobile/ui/saved/routine-a
 
 const BUTTON_WIDTH = 72
 
-type RoutineSwipeActionsProps = PropsWithChildren<{ routineId: string; onAction: (action: RoutineAction) => void }>
+type RoutineSwipeActionsProps = {
+  routineId: string
+  onAction: (action: RoutineAction) => void
+  /** `isRevealed` is true from the start of a swipe until the row has closed. A tap then only closes the row. */
+  children: (isRevealed: boolean) => ReactNode
+}
 
-/** Swiping `children` left reveals the actions. They are mounted only then, so a screen reader meets no hidden button. */
+/** Swiping left reveals the actions. They are mounted only then, so a screen reader meets no hidden button. */
 export function RoutineSwipeActions({ routineId, onAction, children }: RoutineSwipeActionsProps): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null)
-  const [revealedRoutineId, setRevealedRoutineId] = useState<string | null>(null)
-  const isRevealed = revealedRoutineId === routineId
 
   // The list recycles this component for other routines.
+  const [isRevealed, setIsRevealed] = useRecyclingState(false, [routineId])
   useEffect(() => swipeable.current?.reset(), [routineId])
 
   function runAction(action: RoutineAction): void {
@@ -30,8 +35,8 @@ export function RoutineSwipeActions({ routineId, onAction, children }: RoutineSw
       ref={swipeable}
       overshootRight={false}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setRevealedRoutineId(routineId)}
-      onSwipeableClose={() => setRevealedRoutineId(null)}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={() => (
         <View style={styles.actions}>
           {isRevealed &&
@@ -51,7 +56,7 @@ export function RoutineSwipeActions({ routineId, onAction, children }: RoutineSw
         </View>
       )}
     >
-      {children}
+      {children(isRevealed)}
     </Swipeable>
   )
 }
