@@ -1,4 +1,4 @@
-import { once } from 'node:events'
+import { EventEmitter, once } from 'node:events'
 import { existsSync } from 'node:fs'
 import type { Server } from 'node:http'
 import path from 'node:path'
@@ -18,6 +18,8 @@ const VIDEO_DIRECTORY = fileURLToPath(new URL('../../media/videos', import.meta.
  */
 export async function startVideoServer(port: number, videoDirectory = VIDEO_DIRECTORY): Promise<Server> {
   const faultsByClientId = new Map<string, VideoFault>()
+  /** Emits the id of a client whose fault has changed. */
+  const faultChanges = new EventEmitter().setMaxListeners(0)
   const app = express()
 
   app.use((_request, response, next) => {
@@ -34,6 +36,7 @@ export async function startVideoServer(port: number, videoDirectory = VIDEO_DIRE
     const fault = z.enum(VIDEO_FAULTS).safeParse(request.params.fault)
     if (!fault.success) return response.status(400).send(`fault must be one of: ${VIDEO_FAULTS.join(', ')}.`)
     faultsByClientId.set(request.params.clientId, fault.data)
+    faultChanges.emit(request.params.clientId)
     return response.sendStatus(204)
   })
 
@@ -41,7 +44,12 @@ export async function startVideoServer(port: number, videoDirectory = VIDEO_DIRE
     // Express decodes parameters, so `videoKey` can contain path separators.
     const clipPath = path.join(videoDirectory, `${path.basename(request.params.videoKey)}.mp4`)
     if (!existsSync(clipPath)) return response.sendStatus(404)
-    return FAULT_RESPONSES[faultsByClientId.get(request.params.clientId) ?? 'none'](response, clipPath)
+
+    const { clientId } = request.params
+    const fault = faultsByClientId.get(clientId) ?? 'none'
+    // Chromium makes a new request for a clip wait for the one that hangs, so that one must end with the fault.
+    if (fault === 'hang') faultChanges.once(clientId, () => response.destroy())
+    return FAULT_RESPONSES[fault](response, clipPath)
   })
 
   const server = app.listen(port)
