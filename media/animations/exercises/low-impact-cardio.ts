@@ -26,7 +26,7 @@ const frontKick: Keyframe[] = [
 const sideKickChamber: Pose = {
   pelvis: { sideBend: -14 },
   rightLeg: { bend: 15 },
-  leftLeg: { flex: 88, abduct: 18, rotate: -20, bend: 115, ankle: -5 },
+  leftLeg: { flex: 102, abduct: 22, rotate: -22, bend: 125, ankle: -5 },
 }
 
 const burpeeDescent: Pose = { pelvis: { y: 68, pitch: 36 }, arms: { flex: 55, bend: 10 } }
@@ -345,7 +345,7 @@ export const animations: Animation[] = [
   {
     id: 'side-kick',
     muscles: ['left.abductors', 'left.glutes', 'left.quadriceps', 'obliques'],
-    camera: { azimuth: 14, elevation: 8 },
+    camera: { azimuth: 38, elevation: 16 },
     base: extendPose(guardStance, { neck: { twist: 45 }, rightLeg: { yaw: 35 } }),
     keyframes: [
       { duration: 0.45, hold: 0.3, pelvis: { y: 90 } },
