@@ -81,7 +81,7 @@ export const beginnerPushes = [
     posture: 'floor',
     maxRecommendedSec: 60,
     cues: [
-      'From your knees, set your hands wider than the mat.',
+      'From your knees, set your hands out wide.',
       'Lower until you feel your chest stretch, then press.',
       'Keep your hands level with your chest, not your face.',
     ],
