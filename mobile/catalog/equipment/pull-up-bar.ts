@@ -57,8 +57,8 @@ export const pullUpBarExercises = [
     maxRecommendedSec: 40,
     isHighImpact: true,
     cues: [
-      'Grip a bar that you can reach from the floor.',
-      'Jump and pull until your chin clears it.',
+      'Stand under the bar and dip with your arms up.',
+      'Jump, grab it and pull until your chin clears it.',
       'Land softly instead of dropping onto straight legs.',
     ],
   }),

@@ -47,8 +47,8 @@ export const resistanceBandExercises = [
     ],
   }),
   defineExercise({
-    id: 'band-chest-press',
-    name: 'Band Chest Press',
+    id: 'band-low-fly',
+    name: 'Band Low Fly',
     focusAreas: ['chest', 'arms'],
     difficulty: 1,
     equipment: ['resistance_band'],
@@ -56,9 +56,9 @@ export const resistanceBandExercises = [
     posture: 'standing',
     maxRecommendedSec: 90,
     cues: [
-      'Wrap the band around your upper back.',
-      'Press both ends forward until your arms are straight.',
-      'Keep the band from riding up to your neck.',
+      'Stand on the band with your palms facing forward.',
+      'Sweep your hands up and together to chest height.',
+      'Keep your elbows soft and your shoulders down.',
     ],
   }),
   defineExercise({
@@ -71,7 +71,7 @@ export const resistanceBandExercises = [
     posture: 'standing',
     maxRecommendedSec: 90,
     cues: [
-      'Stand on the band with the ends at your shoulders.',
+      'Stand on the band with the ends at your collarbones.',
       'Squat down, then stand against the pull.',
       "Don't let the band fold your chest forward.",
     ],
@@ -168,8 +168,8 @@ export const resistanceBandExercises = [
     ],
   }),
   defineExercise({
-    id: 'band-push-up',
-    name: 'Band Push-Up',
+    id: 'band-push-up-row',
+    name: 'Band Push-Up to Row',
     focusAreas: ['chest', 'arms', 'core'],
     difficulty: 3,
     equipment: ['resistance_band'],
@@ -177,9 +177,9 @@ export const resistanceBandExercises = [
     posture: 'floor',
     maxRecommendedSec: 40,
     cues: [
-      'Run the band over your back and under your palms.',
-      'Lower your chest, then press hard into the tension.',
-      "Don't let the band pull you down too fast.",
+      'Take a wide-footed plank with the band under your palms.',
+      'Do a push-up, row one end to your ribs, then switch.',
+      'Keep your hips level as you pull.',
     ],
   }),
 ]
