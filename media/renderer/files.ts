@@ -8,6 +8,7 @@ export const ANIMATION_DIRECTORY = path.join(ROOT_DIRECTORY, 'media/animations')
 export const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache/media')
 export const MANIFEST_PATH = path.join(ROOT_DIRECTORY, 'media/manifest.json')
 export const POSTER_MODULE_PATH = path.join(ROOT_DIRECTORY, 'mobile/catalog/posters.ts')
+export const VIDEO_SIZES_PATH = path.join(ROOT_DIRECTORY, 'mobile/catalog/video-sizes.json')
 
 export function getClipPath(id: string): string {
   return path.join(ROOT_DIRECTORY, 'media/videos', `${id}.mp4`)

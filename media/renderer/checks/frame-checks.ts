@@ -1,4 +1,4 @@
-import { Vector3 } from 'three'
+import { MathUtils, Vector3 } from 'three'
 
 import type { BodyPart } from '@/media/renderer/authoring/types'
 import { BODY_PARTS, TORSO_PARTS } from '@/media/renderer/kinematics/body-spheres'
@@ -115,7 +115,7 @@ function getJointAngles(
     { joint: 'ankle plantar flexion', angle: -dorsiflexion, limit: 82, remedy: "Reduce the foot's pitch or ankle" },
     {
       joint: 'hip extension',
-      angle: Math.asin(-thigh.z) / RADIANS_PER_DEGREE,
+      angle: Math.asin(MathUtils.clamp(-thigh.z, -1, 1)) / RADIANS_PER_DEGREE,
       limit: 48,
       remedy: 'Increase pelvis.pitch and arch the spine instead',
     },

@@ -9,6 +9,7 @@ import { getClipPath, getPosterPath, POSTER_MODULE_PATH, writeFileAtomically } f
 import { loadAnimations } from '@/media/renderer/load-animations'
 import { hashAnimation, isUpToDate, type Manifest, readManifest, writeManifest } from '@/media/renderer/output/manifest'
 import { createPosterModule } from '@/media/renderer/output/poster-module'
+import { writeVideoSizes } from '@/media/renderer/output/video-sizes'
 
 async function formatFileSize(filePath: string): Promise<string> {
   return `${((await stat(filePath)).size / 1000).toFixed(1)} KB`
@@ -57,4 +58,5 @@ export async function runRenderCommand(selectors: string[], jobCount: number): P
   await pool.destroy()
   await writeManifest(manifest)
   await writeFileAtomically(POSTER_MODULE_PATH, await createPosterModule([...manifest.keys()]))
+  await writeVideoSizes([...manifest.keys()])
 }
