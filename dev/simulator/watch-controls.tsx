@@ -24,6 +24,7 @@ export function WatchControls(): ReactNode {
       {connection !== 'absent' && (
         <>
           <WatchFace />
+          {screen.name === 'playing' && <Caption>{`Health writer: ${screen.workout.snapshot.healthWriter}`}</Caption>}
           <Caption>{`${formatCount(savedWorkoutIds.length, 'workout')} written by the watch`}</Caption>
           <SegmentedControl
             label="Watch health store"

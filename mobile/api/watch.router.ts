@@ -22,12 +22,12 @@ async function delegateWorkout(db: Queryable, workoutId: string): Promise<boolea
 async function storeResult(db: Queryable, result: WatchResult): Promise<Session | null> {
   const { workoutId, healthWriter, status } = result.workout.snapshot
   const watchWorkout = await selectWatchWorkout(db, workoutId)
-  const isPhoneOnly = !watchWorkout && healthWriter === 'phone'
-  if (isPhoneOnly || watchWorkout?.hasResult) return null
+  if (watchWorkout?.hasResult) return null
   await upsertWatchWorkout(db, { id: workoutId, hasResult: true })
 
+  const wasNeverDelegated = !watchWorkout && healthWriter === 'phone'
   const isContinuedOnPhone = !isTerminalStatus(status) && (await hasActiveWorkout(db, workoutId))
-  if (isContinuedOnPhone) return null
+  if (wasNeverDelegated || isContinuedOnPhone) return null
   await deleteActiveWorkout(db, workoutId)
 
   const watchSession = createWatchSession(result)

@@ -94,7 +94,7 @@ export const activeWorkouts = sqliteTable('active_workouts', {
   workout: text('workout', { mode: 'json' }).$type<Workout>().notNull(),
 })
 
-/** Workouts whose health write belongs to the watch, or did until its result arrived. A row outlives its session. */
+/** Workouts that the watch took part in. It is the health writer until `hasResult`. A row outlives its session. */
 export const watchWorkouts = sqliteTable('watch_workouts', {
   id: text('id').primaryKey(),
   hasResult: integer('has_result', { mode: 'boolean' }).notNull(),

@@ -6,7 +6,7 @@ import type { Session } from '@/mobile/domain/session'
 
 type WatchWorkoutRow = typeof watchWorkouts.$inferSelect
 
-/** Returns null when the health write of `workoutId` was never handed to the watch. */
+/** Returns null when `workoutId` has neither been handed to the watch nor reported by it. */
 export async function selectWatchWorkout(db: Queryable, workoutId: string): Promise<WatchWorkoutRow | null> {
   return (await db.select().from(watchWorkouts).where(eq(watchWorkouts.id, workoutId)).get()) ?? null
 }

@@ -19,7 +19,7 @@ async function launchApp(connection: WatchConnection = 'reachable') {
   ports.health.status = 'granted'
   ports.watch.setConnection(connection)
   await renderApp(ports)
-  jest.useFakeTimers()
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
   return ports
 }
 
@@ -32,14 +32,11 @@ async function startOnPhone(connection?: WatchConnection) {
 }
 
 async function advanceSeconds(seconds: number) {
-  await act(() => jest.advanceTimersByTimeAsync(seconds * 1000))
+  for (let second = 0; second < seconds; second++) await act(async () => jest.advanceTimersByTime(1000))
 }
 
 async function runOnWatch(action: () => void) {
-  await act(async () => {
-    action()
-    await jest.advanceTimersByTimeAsync(0)
-  })
+  await act(async () => action())
 }
 
 function getWatchSnapshot({ watch }: TestPorts) {

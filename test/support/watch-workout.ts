@@ -4,7 +4,7 @@ import type { Snapshot, WatchResult } from '@/mobile/domain/watch/protocol'
 import { createWatchRoutine } from '@/mobile/domain/watch/watch-routine'
 import { createExercise, createRoutine, createSteps } from '@/test/support/factories'
 
-export const STARTED_AT_EPOCH_MS = Date.parse('2027-01-10T09:00:00.000Z')
+const STARTED_AT_EPOCH_MS = Date.parse('2027-01-10T09:00:00.000Z')
 
 export const watchExercises = createExerciseMap([
   createExercise({ id: 'squat', name: 'Squat' }),

@@ -8,9 +8,9 @@ export const WATCH_CONNECTIONS = ['absent', 'reachable', 'unreachable', 'silent'
 export const WATCH_HEALTH_MODES = ['saving', 'failing', 'denied'] as const
 
 export type WatchConnection = (typeof WATCH_CONNECTIONS)[number]
-export type WatchHealthMode = (typeof WATCH_HEALTH_MODES)[number]
+type WatchHealthMode = (typeof WATCH_HEALTH_MODES)[number]
 
-export type WatchScreen =
+type WatchScreen =
   | { name: 'idle' }
   | { name: 'denied' }
   | { name: 'playing'; workout: WatchWorkout; metrics: WatchMetrics }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { splitCues } from '@/mobile/domain/exercise'
+import { theme } from '@/mobile/theme/theme'
 import { Body, Label, Title } from '@/mobile/ui/ds/typography/text'
 import type { StepPresentation } from '@/mobile/ui/player/step-presentation'
 import type { PlaybackStore } from '@/mobile/ui/player/use-playback'
@@ -39,5 +40,5 @@ const styles = StyleSheet.create({
   label: { fontSize: 14, lineHeight: 20 },
   nameBox: { minHeight: 41, justifyContent: 'center' },
   longName: { fontSize: 25, lineHeight: 30 },
-  cue: { minHeight: 44 },
+  cue: { minHeight: 44, marginBottom: theme.spacing.xs },
 })

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native'
 import { useMutation, useQueryClient } from '@tanstack/react-query'
 import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react'
 
@@ -23,8 +24,9 @@ export function WatchBridge(): ReactNode {
 }
 
 function useIsScreenOpen(): (name: keyof StackRoutes) => boolean {
-  const navigation = useStackNavigation()
-  return name => navigation.getState().routes.some(route => route.name === name)
+  const navigation = useNavigation()
+  // Outside a screen, the state is undefined until the first navigation.
+  return name => navigation.getState()?.routes.some(route => route.name === name) ?? false
 }
 
 /** Opens the Player, at most once, on a workout that the watch is playing without it. */

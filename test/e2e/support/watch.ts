@@ -17,6 +17,10 @@ export function clickWatchButton(page: Page, name: string): Promise<void> {
   return withSimulator(page, panel => getWatchFace(panel).getByRole('button', { name, exact: true }).click())
 }
 
+export function waitForHandOver(page: Page): Promise<void> {
+  return withSimulator(page, panel => expect(panel.getByText('Health writer: watch')).toBeVisible())
+}
+
 export function getHeartRate(page: Page): Locator {
   return page.getByRole('group', { name: /^Heart rate \d+ bpm$/ })
 }
