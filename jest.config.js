@@ -23,7 +23,12 @@ function createProject(displayName, { watchPlugins: _watchPlugins, ...preset }) 
     roots: ['<rootDir>/test/screens'],
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
-    moduleNameMapper: { ...preset.moduleNameMapper, '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+      '^@/(.*)$': '<rootDir>/$1',
+    },
     transform: { ...preset.transform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],

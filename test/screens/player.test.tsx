@@ -1,9 +1,10 @@
 import { afterEach, expect, jest, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
-import { AccessibilityInfo, AppState } from 'react-native'
+import { AccessibilityInfo } from 'react-native'
 
 import { DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-settings'
+import { setAppState } from '@/test/support/app-state'
 import { createRoutine, createSteps } from '@/test/support/factories'
 import { pressButton, renderApp } from '@/test/support/render-app'
 import { createTestApi, failWrites } from '@/test/support/test-api'
@@ -16,17 +17,14 @@ async function startWorkout(settings = {}) {
   await api.generator.storeDraft(createRoutine({ steps }))
   await renderApp(ports)
   await pressButton('Open last workout')
-  jest.useFakeTimers()
+  // React's scheduler stalls for all later tests when one of its immediates is left on the fake clock.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
   await pressButton('Start')
   return ports
 }
 
 async function advanceSeconds(seconds) {
-  for (let second = 0; second < seconds; second++) await act(() => jest.advanceTimersByTimeAsync(1000))
-}
-
-function changeAppState(appState) {
-  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(appState)))
+  for (let second = 0; second < seconds; second++) await act(async () => jest.advanceTimersByTime(1000))
 }
 
 function selectSessions(ports) {
@@ -36,7 +34,6 @@ function selectSessions(ports) {
 }
 
 afterEach(() => {
-  screen.unmount()
   jest.useRealTimers()
   jest.clearAllMocks()
 })
@@ -88,14 +85,14 @@ test('the screen stays awake while paused', async () => {
 
 test('going to the background pauses', async () => {
   await startWorkout()
-  changeAppState('background')
+  await setAppState('background')
   await advanceSeconds(3)
   expect(screen.getByLabelText('10 seconds left')).toBeOnTheScreen()
 })
 
 test('an overlay such as Control Center does not pause', async () => {
   await startWorkout()
-  changeAppState('inactive')
+  await setAppState('inactive')
   await advanceSeconds(3)
   expect(screen.getByLabelText('7 seconds left')).toBeOnTheScreen()
 })

@@ -1,8 +1,9 @@
 import { jest } from '@jest/globals'
 import { configure } from '@testing-library/react-native'
-import { setUpTests } from 'react-native-reanimated'
 
 jest.mock('expo-video', () => jest.requireActual('@/test/support/expo-video-mock'))
+// Animations jump to their end value: under fake timers, their frames would dominate the run time.
+jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'))
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }))
 jest.mock('react-native-safe-area-context', () => {
   return jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default
@@ -15,5 +16,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 70 }),
 }))
 
-setUpTests()
 configure({ asyncUtilTimeout: 10_000 })
