@@ -173,7 +173,7 @@ export type Muscle =
   | 'neck'
 
 /** A body attachment, or the world position of a fixed anchor. */
-export type BandPoint = `${Side}${'Hand' | 'Foot' | 'Knee' | 'Ankle'}` | 'upperBack' | 'hips' | Vector
+export type BandPoint = `${Side}${'Hand' | 'Foot' | 'Knee' | 'Ankle'}` | 'hips' | Vector
 
 export type Prop =
   /** The wall's surface is the plane where `axis` equals `position`. It faces the origin. */
@@ -189,6 +189,8 @@ export type Prop =
 export interface CameraAngle {
   azimuth: number
   elevation: number
+  /** Frames a square of `size` around the world position `center`, instead of the whole figure. */
+  closeUp?: { center: Vector; size: number }
 }
 
 export interface Animation {

@@ -27,13 +27,18 @@ export function getCameraPosition(angle: CameraAngle, subject: Sphere[]): { posi
   return { position: offset.add(target), target }
 }
 
-/** Centres `subject` and zooms until it spans the fraction `fill` of the square image. */
+/** Centres `subject` and zooms until it spans the fraction `fill` of the square image, or frames `angle.closeUp`. */
 export function fitCamera(angle: CameraAngle, subject: Sphere[], fill: number): Camera {
   const { position, target } = getCameraPosition(angle, subject)
   const viewMatrix = new Matrix4()
     .lookAt(position, target, new Vector3(0, 1, 0))
     .setPosition(position)
     .invert()
+  if (angle.closeUp) {
+    const { x, y, z } = new Vector3(...angle.closeUp.center).applyMatrix4(viewMatrix)
+    const { size } = angle.closeUp
+    return { position, viewMatrix, focalLength: -z / size, center: new Vector2(0.5 - x / size, 0.5 + y / size) }
+  }
   const bounds = new Box2()
   for (const { center, radius } of subject) {
     const { x, y, z } = center.clone().applyMatrix4(viewMatrix)

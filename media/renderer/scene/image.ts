@@ -10,6 +10,9 @@ export interface Image {
 /** Fraction of the image's size over which the mat fades out, so that the clip has no visible border. */
 const BORDER_FADE_WIDTH = 0.05
 
+/** The same fraction for a close-up, whose border cuts through the much brighter figure. */
+const CLOSE_UP_FADE_WIDTH = 0.16
+
 export function createImage(size: number): Image {
   return { size, pixels: new Int32Array(size * size).fill(COLORS.background) }
 }
@@ -25,6 +28,18 @@ export function blendPixel({ pixels }: Image, pixel: number, color: number, opac
   }
   const previous = readInteger(pixels, pixel)
   pixels[pixel] = (Math.round(lerp(previous >>> 24, 0xff, opacity)) << 24) | mixColors(previous, color, opacity)
+}
+
+/** Fades everything in `image` to the transparent background toward its border. */
+export function fadeBorder({ size, pixels }: Image): void {
+  const getAxisOpacity = (index: number): number =>
+    smoothStep(2, size * CLOSE_UP_FADE_WIDTH, Math.min(index, size - 1 - index))
+  for (let pixel = 0; pixel < pixels.length; pixel++) {
+    const opacity = getAxisOpacity(pixel % size) * getAxisOpacity(Math.floor(pixel / size))
+    if (opacity === 1) continue
+    const color = readInteger(pixels, pixel)
+    pixels[pixel] = (Math.round((color >>> 24) * opacity) << 24) | mixColors(COLORS.background, color, opacity)
+  }
 }
 
 /** Returns the pixels as RGBA bytes. */

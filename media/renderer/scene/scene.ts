@@ -11,7 +11,7 @@ import { type Camera, fitCamera } from '@/media/renderer/scene/camera'
 import type { Drawable } from '@/media/renderer/scene/drawable'
 import { createFixedProps } from '@/media/renderer/scene/fixed-props'
 import { createHeldProps } from '@/media/renderer/scene/held-props'
-import type { Image } from '@/media/renderer/scene/image'
+import { fadeBorder, type Image } from '@/media/renderer/scene/image'
 import { lightVertices, packOccluders } from '@/media/renderer/scene/lighting'
 import { createMatView, drawMat, getMatBounds, type MatView } from '@/media/renderer/scene/mat'
 import { createSampleBuffer, rasterize, type SampleBuffer } from '@/media/renderer/scene/rasterizer'
@@ -22,6 +22,7 @@ export interface Scene {
   props: readonly Prop[]
   fixedProps: Drawable[]
   camera: Camera
+  isCloseUp: boolean
   mat: MatView
   samples: SampleBuffer
 }
@@ -69,13 +70,14 @@ export function createScene(model: FigureModel, animation: Animation, { poses, s
     props,
     fixedProps,
     camera,
+    isCloseUp: angle.closeUp !== undefined,
     mat: createMatView(matBounds, camera, size),
     samples: createSampleBuffer(size),
   }
 }
 
 export function renderFrame(scene: Scene, { skeleton, breath }: MotionSample): Image {
-  const { figure, props, fixedProps, camera, mat, samples } = scene
+  const { figure, props, fixedProps, camera, isCloseUp, mat, samples } = scene
   const spheres = getBodySpheres(skeleton)
   const occluders = packOccluders(spheres.filter(({ radius }) => radius >= MINIMUM_OCCLUDER_RADIUS))
   const drawables = [...poseFigure(figure, skeleton, breath), ...createHeldProps(props, skeleton), ...fixedProps]
@@ -85,5 +87,6 @@ export function renderFrame(scene: Scene, { skeleton, breath }: MotionSample): I
   }))
   const image = drawMat(mat, packOccluders(spheres))
   shadeSamples(image, samples, layers)
+  if (isCloseUp) fadeBorder(image)
   return image
 }
