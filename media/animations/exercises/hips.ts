@@ -68,7 +68,7 @@ export const animations: Animation[] = [
   {
     id: 'clamshell',
     muscles: ['left.glutes', 'left.abductors'],
-    camera: { azimuth: 100, elevation: 20 },
+    camera: { azimuth: 136, elevation: 26 },
     base: extendPose(sideLying, {
       rightLeg: { flex: 45, abduct: 3, bend: 90 },
       leftLeg: { space: 'oppositeFoot', target: [10, 0, 0], pole: [-0.15, 0, 1] },
@@ -91,11 +91,11 @@ export const animations: Animation[] = [
   {
     id: 'inner-thigh-lift',
     muscles: ['right.adductors'],
-    camera: { azimuth: 112, elevation: 22 },
+    camera: { azimuth: 132, elevation: 18 },
     base: extendPose(sideLying, { leftLeg: { floor: [27, -32], yaw: 115, pole: [1, 0.1, 0.6] } }),
     keyframes: [
       { duration: 1, hold: 0.15 },
-      { duration: 1, hold: 0.35, rightLeg: { upper: [0, 0.28, -1] } },
+      { duration: 1, hold: 0.35, rightLeg: { upper: [0, 0.32, -1] } },
     ],
   },
   {

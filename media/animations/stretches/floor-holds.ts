@@ -5,9 +5,9 @@ import type { Animation, ArmPose, Pose } from '@/media/renderer/authoring/types'
 
 const handOnShin: ArmPose = {
   space: 'shin',
-  target: [8, -4, 3],
-  palm: [-0.7, 0, -0.7],
-  fingers: [-0.6, -0.5, 0.6],
+  target: [7.5, -3, 5],
+  palm: [-0.3, 0, -1],
+  fingers: [-0.75, -0.6, 0.2],
   pole: [1, -0.5, 0],
   protract: 3,
 }
@@ -52,15 +52,17 @@ export const animations: Animation[] = [
   {
     id: 'sphinx-pose',
     muscles: ['abdominals', 'erectors'],
-    camera: { azimuth: 58, elevation: 11 },
+    camera: { azimuth: 108, elevation: 20 },
     base: extendPose(prone, {
       pelvis: { pitch: 82 },
       spine: { flex: near(-40) },
-      neck: { flex: -22 },
       pins: { hips: { y: 0 } },
       arms: { joint: [18, 42], palm: [0, -1, 0], shape: 'flat' },
     }),
-    keyframes: [{ duration: 0.2, hold: 3.6 }],
+    keyframes: createStretchKeyframes(
+      { neck: { flex: -20 }, arms: { shrug: -1 } },
+      { neck: { flex: 14 }, arms: { protract: -2 } },
+    ),
   },
   {
     id: 'cobra-stretch',
@@ -138,10 +140,10 @@ export const animations: Animation[] = [
   {
     id: 'figure-four-stretch',
     muscles: ['left.glutes', 'left.abductors'],
-    camera: { azimuth: 38, elevation: 30 },
+    camera: { azimuth: -48, elevation: 26 },
     base: extendPose(supine, {
       leftLeg: { space: 'oppositeThigh', target: [-3, -35, 11], pole: [1, -0.25, 0.6], ankle: -5 },
-      rightLeg: { flex: 96, abduct: -3, bend: 98, ankle: 10 },
+      rightLeg: { flex: 96, abduct: -3, bend: 112, ankle: 20 },
       leftArm: { ...handBehindThigh, space: 'oppositeThigh' },
       rightArm: handBehindThigh,
     }),
@@ -164,9 +166,9 @@ export const animations: Animation[] = [
     muscles: ['left.glutes', 'left.abductors'],
     camera: { azimuth: 50, elevation: 26 },
     base: extendPose(supine, {
-      leftLeg: { flex: 116, bend: 115, ankle: 20 },
-      leftArm: handOnShin,
-      rightArm: { ...handOnShin, space: 'oppositeShin', target: [8, -8, 3] },
+      leftLeg: { flex: 120, bend: 115, ankle: 20 },
+      leftArm: { ...handOnShin, target: [7.5, -10, 5] },
+      rightArm: { ...handOnShin, space: 'oppositeShin' },
     }),
     keyframes: createStretchKeyframes({ leftLeg: { flex: 134, abduct: -20, rotate: 12, bend: 122 } }),
   },
@@ -200,7 +202,7 @@ export const animations: Animation[] = [
   {
     id: 'happy-baby',
     muscles: ['glutes', 'adductors', 'hamstrings'],
-    camera: { azimuth: 58, elevation: 26 },
+    camera: { azimuth: 76, elevation: 22 },
     base: extendPose(supine, {
       pelvis: { pitch: -98 },
       spine: { flex: near(10) },
@@ -208,10 +210,11 @@ export const animations: Animation[] = [
       legs: { upper: [0.5, 0.38, -0.78], lower: [0, 0.86, 0.48], ankle: -10 },
       arms: {
         space: 'foot',
-        target: [6, 2, 9],
+        target: [7, 1, 9],
         palm: [-1, 0, 0],
-        fingers: [-0.15, -1, 0],
+        fingers: [0, -1, 0],
         pole: [1, 0.3, 0],
+        shape: 'fist',
         protract: 4,
       },
     }),

@@ -70,7 +70,7 @@ export const animations: Animation[] = [
   {
     id: 'wrist-rocks',
     muscles: ['forearms'],
-    camera: { azimuth: 72, elevation: 12 },
+    camera: { azimuth: 72, elevation: 12, closeUp: { center: [0, 36, 20], size: 125 } },
     base: quadruped,
     keyframes: [
       { duration: 1.3, hold: 0.2, pelvis: { z: -36 } },

@@ -15,16 +15,22 @@ export const animations: Animation[] = [
   {
     id: 'neck-side-stretch',
     muscles: ['right.neck', 'right.trapezius'],
-    camera: { azimuth: -12, elevation: 8 },
+    camera: { azimuth: -12, elevation: 8, closeUp: { center: [12, 144, 0], size: 104 } },
     base: extendPose(standing, {
-      leftArm: { space: 'head', target: [5, 21.5, 1], palm: [0, -1, 0], fingers: [-1, -0.1, 0], pole: [1, 0.2, 0.2] },
+      leftArm: {
+        space: 'head',
+        target: [5.5, 21.5, 1],
+        palm: [0.15, -1, 0],
+        fingers: [-1, -0.24, 0],
+        pole: [1, 0.2, 0.2],
+      },
     }),
     keyframes: createStretchKeyframes({ neck: { sideBend: 38 }, rightArm: { shrug: -2.5 } }),
   },
   {
     id: 'cross-body-shoulder-stretch',
     muscles: ['left.rearDeltoids', 'left.sideDeltoids', 'left.upperBack'],
-    camera: { azimuth: 24, elevation: 12 },
+    camera: { azimuth: 24, elevation: 12, closeUp: { center: [-10, 138, 14], size: 125 } },
     base: extendPose(standing, {
       leftArm: { flex: 86, abduct: -42, rotate: -70, bend: 0, protract: 2 },
       rightArm: { space: 'chest', target: [3, 22, 41], pole: [0.2, -1, 0.2], palm: [0, 0, -1], shape: 'fist' },
@@ -37,7 +43,7 @@ export const animations: Animation[] = [
   {
     id: 'overhead-triceps-stretch',
     muscles: ['left.triceps', 'left.latissimus'],
-    camera: { azimuth: 162, elevation: 8 },
+    camera: { azimuth: 150, elevation: 8, closeUp: { center: [0, 146, 0], size: 120 } },
     base: extendPose(standing, {
       leftArm: {
         upper: [0.05, 1, 0.3],
@@ -115,14 +121,14 @@ export const animations: Animation[] = [
   {
     id: 'wrist-flexor-stretch',
     muscles: ['left.forearms'],
-    camera: { azimuth: 66, elevation: 10 },
+    camera: { azimuth: 56, elevation: 10, closeUp: { center: [0, 143, 26], size: 104 } },
     base: extendPose(wristStretch, { rightArm: { palm: [0, 0, -1] } }),
     keyframes: createStretchKeyframes({ leftArm: { wrist: -88 } }, { leftArm: { wrist: -50 } }),
   },
   {
     id: 'wrist-extensor-stretch',
     muscles: ['left.forearms'],
-    camera: { azimuth: 66, elevation: 14 },
+    camera: { azimuth: 56, elevation: 14, closeUp: { center: [0, 143, 26], size: 104 } },
     base: extendPose(wristStretch, { rightArm: { space: 'oppositeHand', target: [-8, -7.5, -3.5], palm: [0, 0, 1] } }),
     keyframes: createStretchKeyframes({ leftArm: { wrist: 85 } }, { leftArm: { wrist: 45 } }),
   },
@@ -258,7 +264,7 @@ export const animations: Animation[] = [
   {
     id: 'wide-leg-forward-fold',
     muscles: ['hamstrings', 'adductors', 'erectors'],
-    camera: { azimuth: 36, elevation: 10 },
+    camera: { azimuth: 54, elevation: 10 },
     base: extendPose(standing, { legs: { floor: [52, 0], yaw: 0 }, arms: { upper: [0.12, -1, 0.05] } }),
     keyframes: createStretchKeyframes({
       pelvis: { z: -7, pitch: 110 },

@@ -29,7 +29,7 @@ export const animations: Animation[] = [
   {
     id: 'shoulder-rolls',
     muscles: ['trapezius', 'upperBack', 'sideDeltoids'],
-    camera: { azimuth: 42, elevation: 10 },
+    camera: { azimuth: 42, elevation: 10, closeUp: { center: [0, 140, 0], size: 110 } },
     base: standing,
     keyframes: createCycle(2, (sine, cosine) => ({
       spine: { flex: 3 * cosine },
@@ -90,7 +90,7 @@ export const animations: Animation[] = [
   {
     id: 'wrist-circles',
     muscles: ['forearms'],
-    camera: { azimuth: 48, elevation: 12 },
+    camera: { azimuth: 48, elevation: 12, closeUp: { center: [0, 143, 32], size: 108 } },
     base: extendPose(standing, { arms: { flex: 76, abduct: 4, bend: 14, pronate: 90, shape: 'fist' } }),
     keyframes: createCycle(2, (sine, cosine) => ({ arms: { wrist: 58 * sine, yaw: 32 * cosine } })),
     posterIndex: 3,
@@ -277,7 +277,7 @@ export const animations: Animation[] = [
   {
     id: 'ankle-circles',
     muscles: ['left.calves', 'left.shins'],
-    camera: { azimuth: 66, elevation: 10 },
+    camera: { azimuth: 56, elevation: 12, closeUp: { center: [0, 38, 26], size: 108 } },
     base: extendPose(standing, {
       pelvis: { x: -8, z: 0 },
       leftLeg: { flex: 52, abduct: 4, bend: 36 },

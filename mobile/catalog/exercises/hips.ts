@@ -188,7 +188,7 @@ export const hipExercises = [
     isPerSide: true,
     cues: [
       'Lie back with one foot planted, the other leg long.',
-      'Drive through that heel to raise your hips.',
+      'Drive through the planted heel to raise your hips.',
       'Keep both hip bones at the same height.',
     ],
   }),
