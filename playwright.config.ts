@@ -23,6 +23,7 @@ export default defineConfig({
     { name: 'flows', testDir: 'test/e2e' },
     { name: 'accessibility', testDir: 'test/states' },
     { name: 'screenshots', testDir: 'test/states', timeout: 300_000, use: { deviceScaleFactor: 2 } },
+    { name: 'bench', testDir: 'test/bench', testMatch: '*.bench.ts', timeout: 1_200_000 },
   ],
   webServer: runningAppUrl
     ? undefined

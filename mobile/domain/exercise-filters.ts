@@ -2,7 +2,7 @@ import { type Difficulty, EQUIPMENT, type Exercise, type FocusArea } from '@/mob
 
 export const EQUIPMENT_FILTER_OPTIONS = ['none', ...EQUIPMENT] as const
 
-export type EquipmentFilterOption = (typeof EQUIPMENT_FILTER_OPTIONS)[number]
+type EquipmentFilterOption = (typeof EQUIPMENT_FILTER_OPTIONS)[number]
 
 /** An exercise must pass all three filters. An empty filter passes every exercise. */
 export type ExerciseFilters = {

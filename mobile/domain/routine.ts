@@ -44,7 +44,7 @@ export function sumStepDurations(steps: readonly Step[]): number {
 }
 
 /** True for a work step whose custom exercise was deleted. */
-export function isRemovedStep(step: Step, exercises: ExerciseMap): boolean {
+function isRemovedStep(step: Step, exercises: ExerciseMap): boolean {
   return step.exerciseId !== null && !exercises.has(step.exerciseId)
 }
 

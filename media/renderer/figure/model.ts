@@ -11,7 +11,7 @@ import { extractSurface, mapVertices, type Mesh } from '@/media/renderer/figure/
 import { CACHE_DIRECTORY, hashContent, writeFileAtomically } from '@/media/renderer/files'
 import { clamp } from '@/media/renderer/math'
 
-export interface PartModel {
+interface PartModel {
   mesh: Mesh
   grid: DistanceGrid
   /** For each vertex, the fraction of ambient light that the part's own creases let through. */

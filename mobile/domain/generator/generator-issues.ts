@@ -4,7 +4,7 @@ import type { FocusArea } from '@/mobile/domain/exercise'
 export type GeneratorWarning = 'pool_too_small' | 'warmup_too_small' | 'cooldown_too_small'
 
 /** No main set can cover every selected focus area. */
-export type GeneratorFailure = 'area_without_exercises' | 'too_few_steps'
+type GeneratorFailure = 'area_without_exercises' | 'too_few_steps'
 
 export type FailedResult = {
   ok: false
