@@ -57,8 +57,8 @@ export const animations: Animation[] = [
     camera: { azimuth: 35, elevation: 9 },
     props: [bandUnderFeet],
     base: extendPose(standing, {
-      legs: { floor: [23, 0], yaw: 28 },
-      arms: { ...uprightFists, target: [11, 10, 21], palm: [-1, 0, 0], pole: [0.5, -1, 0.2] },
+      legs: { floor: [22, 0], yaw: 34 },
+      arms: { ...uprightFists, target: [6, 10, 23], palm: [-1, 0, 0], pole: [0.5, -1, 0.2] },
     }),
     keyframes: [
       { duration: 1.2, hold: 0.3 },
@@ -79,7 +79,7 @@ export const animations: Animation[] = [
   {
     id: 'band-lat-pulldown',
     muscles: ['latissimus', 'upperBack', 'rearDeltoids'],
-    camera: { azimuth: 28, elevation: 8 },
+    camera: { azimuth: 152, elevation: 8 },
     props: [bandBetweenHands],
     base: extendPose(standing, { arms: { ...uprightFists, target: [29, 72, 15], pole: [0.7, -1, -0.2] } }),
     keyframes: [
@@ -98,7 +98,7 @@ export const animations: Animation[] = [
     }),
     keyframes: [
       { duration: 1.2, hold: 0.2 },
-      { duration: 1.2, hold: 0.3, arms: { space: 'chest', target: [24, 74.6, 8] } },
+      { duration: 1.2, hold: 0.3, arms: { space: 'chest', target: [24, 74.2, 10] } },
     ],
   },
   {

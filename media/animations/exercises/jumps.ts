@@ -1,20 +1,8 @@
-import { burpeeCrouch, burpeePlank, burpeeStance } from '@/media/animations/exercises/burpee-poses'
+import { createBounce, onToes } from '@/media/animations/exercises/bounce-keyframes'
+import { burpeeDrop, burpeeJump, burpeePlank, burpeeStance } from '@/media/animations/exercises/burpee-poses'
 import { handsAtChest, highPlank, standing } from '@/media/renderer/authoring/base-poses'
 import { extendPose, near } from '@/media/renderer/authoring/pose'
-import type { Animation, Keyframe, Pose } from '@/media/renderer/authoring/types'
-
-const onToes = extendPose(standing, { pelvis: { x: 0, z: 4 }, legs: { floor: [8, 0], yaw: 3, pitch: 28, arc: 0 } })
-
-/** A hop into `pose`, a dip of the pelvis by `depth` from `height`, and the push-off for the next hop. */
-function createBounce(pose: Pose, height: number, depth: number): Keyframe[] {
-  const extended = extendPose(pose, { pelvis: { y: height } })
-  const compressed = extendPose(pose, { pelvis: { y: height - depth }, legs: { pitch: 10 } })
-  return [
-    { ...extended, duration: 0.3, hop: 8 },
-    { ...compressed, duration: 0.1 },
-    { ...extended, duration: 0.1 },
-  ]
-}
+import type { Animation, Pose } from '@/media/renderer/authoring/types'
 
 const squatJackContact: Pose = { pelvis: { y: 84, z: -2, pitch: 10 }, legs: { floor: [32, 0], yaw: 26, pitch: 15 } }
 const singleLegKneeUp: Pose = {
@@ -33,8 +21,8 @@ export const animations: Animation[] = [
     camera: { azimuth: 26, elevation: 12 },
     base: extendPose(onToes, { arms: { flex: 86, bend: 4, shape: 'flat' } }),
     keyframes: [
-      ...createBounce({ arms: { abduct: -13 } }, 97, 6),
-      ...createBounce({ legs: { floor: [36, 0], yaw: 18 }, arms: { abduct: 88 } }, 92, 7),
+      ...createBounce({ arms: { abduct: -2 } }, 97, 6, { abduct: -13 }),
+      ...createBounce({ legs: { floor: [36, 0], yaw: 18 }, arms: { abduct: 78 } }, 92, 7, { abduct: 90 }),
     ],
     posterIndex: 4,
   },
@@ -181,14 +169,11 @@ export const animations: Animation[] = [
     camera: { azimuth: 58, elevation: 10 },
     base: extendPose(burpeeStance, { legs: { arc: 0 } }),
     keyframes: [
-      { duration: 0.35, pelvis: { y: 74, pitch: 24 }, arms: { flex: 45, bend: 20 } },
-      { ...burpeeCrouch, duration: 0.5 },
+      ...burpeeDrop,
       { ...burpeePlank, duration: 0.5, hop: 22, hold: 0.1 },
       { ...extendPose(burpeePlank, { arms: { bend: 124 } }), duration: 0.65, hold: 0.07 },
       { ...burpeePlank, duration: 0.65, hold: 0.1 },
-      { ...burpeeCrouch, duration: 0.5, hop: 22, hold: 0.1 },
-      { duration: 0.35, pelvis: { y: 62, pitch: 35 }, arms: { flex: 50, bend: 20 } },
-      { duration: 0.4, jump: 26, legs: { pitch: 40 }, arms: { flex: 168, shape: 'flat' } },
+      ...burpeeJump,
     ],
     posterIndex: 3,
   },
@@ -290,7 +275,7 @@ export const animations: Animation[] = [
   },
   {
     id: 'plank-tuck-jump',
-    muscles: ['abdominals', 'hipFlexors', 'frontDeltoids'],
+    muscles: ['abdominals', 'hipFlexors', 'frontDeltoids', 'quadriceps'],
     camera: { azimuth: 74, elevation: 12 },
     base: extendPose(highPlank, { legs: { arc: 0 } }),
     keyframes: [

@@ -191,7 +191,7 @@ export const animations: Animation[] = [
   {
     id: 'standing-cross-crunch',
     muscles: ['obliques', 'abdominals', 'hipFlexors'],
-    camera: { azimuth: 22, elevation: 8 },
+    camera: { azimuth: 34, elevation: 8 },
     isAlternating: true,
     base: extendPose(standing, { legs: { floor: [13, 0] }, arms: handsBehindHead }),
     keyframes: [
@@ -199,11 +199,12 @@ export const animations: Animation[] = [
       {
         duration: 0.55,
         hold: 0.1,
-        pelvis: { pitch: 8 },
-        spine: { flex: 44, twist: 46, sideBend: -10 },
+        pelvis: { pitch: 2 },
+        spine: { flex: 26, twist: 44, sideBend: -4 },
+        neck: { flex: -8 },
         rightLeg: { bend: 12 },
-        leftLeg: { flex: 126, abduct: -12, bend: 112, ankle: 25 },
-        rightArm: { pole: [0.5, -0.7, 1] },
+        leftLeg: { flex: 122, abduct: -12, bend: 112, ankle: 25 },
+        rightArm: { pole: [0.8, -0.6, 1] },
       },
     ],
   },
@@ -374,7 +375,7 @@ export const animations: Animation[] = [
       ...frontKick,
       { duration: 0.35, pelvis: { x: -5, y: 87, pitch: 7 } },
     ],
-    posterIndex: 3,
+    posterIndex: 0,
   },
   {
     id: 'bob-and-weave',

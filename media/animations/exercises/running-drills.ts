@@ -69,7 +69,7 @@ export const animations: Animation[] = [
     muscles: ['calves', 'quadriceps'],
     camera: { azimuth: 36, elevation: 8 },
     isAlternating: true,
-    base: extendPose(athleticStance, { pelvis: { y: 80, z: -5 }, legs: { floor: [27, 0], yaw: 12, pitch: 22 } }),
+    base: extendPose(athleticStance, { pelvis: { y: 80, z: -5 }, legs: { floor: [24, 0], yaw: 22, pitch: 22 } }),
     keyframes: [
       { duration: 0.1 },
       { duration: 0.07, pelvis: { x: -1, y: 81 }, leftLeg: { lift: 8 }, leftArm: { flex: 16 }, rightArm: { flex: 28 } },
@@ -135,7 +135,7 @@ export const animations: Animation[] = [
   },
   {
     id: 'mountain-climber',
-    muscles: ['abdominals', 'hipFlexors', 'frontDeltoids'],
+    muscles: ['abdominals', 'hipFlexors', 'frontDeltoids', 'quadriceps'],
     camera: { azimuth: 74, elevation: 12 },
     isAlternating: true,
     base: extendPose(highPlank, { hipFlex: 20 }),

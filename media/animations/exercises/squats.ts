@@ -37,7 +37,7 @@ export const animations: Animation[] = [
       { duration: 0.55, hold: 0.25, pelvis: { y: near(115) }, legs: { pitch: 34 }, arms: { flex: 172, bend: 4 } },
       { ...halfwayToReach, duration: 0.55 },
     ],
-    posterIndex: 2,
+    posterIndex: 0,
   },
   {
     id: 'side-step-squat',

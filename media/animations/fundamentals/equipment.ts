@@ -12,7 +12,7 @@ export const animations: Animation[] = [
     base: hanging,
     keyframes: [
       { duration: 1.2, hold: 0.3 },
-      { duration: 1.2, hold: 0.3, pelvis: { y: 163, z: -6, pitch: -10 }, spine: { flex: -8 }, legs: { flex: 0 } },
+      { duration: 1.2, hold: 0.3, pelvis: { y: 169, z: -6, pitch: -10 }, spine: { flex: -8 }, legs: { flex: 0 } },
     ],
   },
   {
@@ -31,10 +31,10 @@ export const animations: Animation[] = [
     muscles: ['rearDeltoids', 'sideDeltoids', 'upperBack'],
     camera: { azimuth: 35, elevation: 20 },
     props: [{ kind: 'band', path: ['leftHand', 'rightHand'] }],
-    base: extendPose(standing, { arms: { flex: 86, abduct: 2, rotate: -60, bend: 5, pronate: 30, shape: 'fist' } }),
+    base: extendPose(standing, { arms: { flex: 80, abduct: 2, rotate: -60, bend: 5, pronate: 30, shape: 'fist' } }),
     keyframes: [
       { duration: 1.2, hold: 0.2, arms: { protract: 1 } },
-      { duration: 1.2, hold: 0.4, arms: { abduct: 72, protract: -2 } },
+      { duration: 1.2, hold: 0.4, arms: { abduct: 77, protract: -2 } },
     ],
   },
   {

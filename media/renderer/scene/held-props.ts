@@ -60,7 +60,6 @@ function attachLoop(segment: Transform, center: Vector, axis: Vector, radius: nu
 
 function attachBand(point: BandPoint, { spine, limbs }: Skeleton): BandAttachment {
   if (typeof point !== 'string') return { position: createVector(point) }
-  if (point === 'upperBack') return { position: transformPoint(spine.chest, new Vector3(0, 8, -9)) }
   if (point === 'hips') return { position: transformPoint(spine.pelvis, new Vector3(0, 3, 9)) }
   const side = point.startsWith('left') ? 'left' : 'right'
   const leg = limbs[`${side}Leg`]

@@ -102,8 +102,8 @@ export const dumbbellExercises = [
     maxRecommendedSec: 60,
     cues: [
       'Hold the weights in front of your thighs.',
-      'Push your hips back and slide them to mid-shin.',
-      'Keep the weights close and your back flat.',
+      'Push your hips back and lower the weights to mid-shin.',
+      'Keep your back flat and your hands close to your legs.',
     ],
   }),
   defineExercise({
