@@ -29,7 +29,7 @@ export const animations: Animation[] = [
   {
     id: 'prone-cobra',
     muscles: ['erectors', 'upperBack', 'rearDeltoids'],
-    camera: { azimuth: 70, elevation: 22 },
+    camera: { azimuth: 84, elevation: 9 },
     base: extendPose(prone, { arms: { upper: [0.3, -0.15, -1], palm: [0, -1, 0], shape: 'flat' } }),
     keyframes: [
       { duration: 1.1, hold: 0.3 },
@@ -47,12 +47,13 @@ export const animations: Animation[] = [
   {
     id: 'prone-y-raise',
     muscles: ['trapezius', 'upperBack', 'rearDeltoids'],
-    camera: { azimuth: 76, elevation: 28 },
+    camera: { azimuth: 14, elevation: 36 },
     base: extendPose(prone, { arms: { upper: [0.7, -0.12, 1], palm: [-1, 0, 0.7], shape: 'fist' } }),
     keyframes: [
       { duration: 1, hold: 0.2 },
       { duration: 1, hold: 0.6, arms: { upper: [0.7, 0.34, 1], protract: -2 } },
     ],
+    posterIndex: 0,
   },
   {
     id: 'prone-t-raise',
@@ -132,7 +133,7 @@ export const animations: Animation[] = [
   {
     id: 'superman-pull',
     muscles: ['latissimus', 'upperBack', 'erectors', 'glutes'],
-    camera: { azimuth: 66, elevation: 28 },
+    camera: { azimuth: 46, elevation: 34 },
     base: extendPose(proneHover, { arms: { flex: -16, rotate: 90, pronate: 85, shape: 'fist' } }),
     keyframes: [
       { duration: 1, hold: 0.2, arms: { abduct: 166, bend: 4 } },

@@ -143,7 +143,7 @@ export const animations: Animation[] = [
   },
   {
     id: 'sit-up',
-    muscles: ['abdominals', 'hipFlexors'],
+    muscles: ['abdominals', 'obliques', 'hipFlexors'],
     camera: { azimuth: 76, elevation: 16 },
     base: extendPose(hookLying, {
       legs: { floor: [11, 56] },

@@ -176,7 +176,7 @@ export const animations: Animation[] = [
   {
     id: 'spider-man-push-up',
     muscles: ['chest', 'triceps', 'obliques'],
-    camera: { azimuth: 48, elevation: 28 },
+    camera: { azimuth: 26, elevation: 34 },
     isAlternating: true,
     base: pushUpPlank,
     keyframes: [
@@ -185,7 +185,7 @@ export const animations: Animation[] = [
         ...chestLowered,
         duration: 1.1,
         hold: 0.15,
-        leftLeg: { floor: [42, -34], lift: 12, arc: 4, roll: -75, pole: [1, 0.4, 0.1], bend: undefined },
+        leftLeg: { floor: [45, -26], lift: 7, arc: 2, roll: -75, pole: [1, 0.6, 0], bend: undefined },
         pins: { chest: { y: 11 } },
       },
     ],

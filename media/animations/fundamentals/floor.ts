@@ -1,3 +1,4 @@
+import { createStretchKeyframes } from '@/media/animations/stretches/stretch-keyframes'
 import {
   handsBehindHead,
   highPlank,
@@ -21,7 +22,7 @@ export const animations: Animation[] = [
       { duration: 1.1, hold: 0.25 },
       { duration: 1.1, hold: 0.1, arms: { bend: 126 } },
     ],
-    posterIndex: 0,
+    posterIndex: 1,
   },
   {
     id: 'side-plank',
@@ -107,14 +108,17 @@ export const animations: Animation[] = [
     muscles: ['latissimus', 'erectors'],
     camera: { azimuth: 74, elevation: 17 },
     base: {
+      pelvis: { y: near(46), z: near(0), pitch: near(80) },
+      legs: { joint: [19, 0], yaw: 16 },
+      arms: { floor: [21, 66], bend: 0 },
+    },
+    keyframes: createStretchKeyframes({
       pelvis: { y: near(27), z: near(-38), pitch: near(66) },
       spine: { flex: 46 },
       neck: { flex: -12 },
-      legs: { joint: [19, 0], yaw: 16 },
-      arms: { floor: [21, 66] },
+      arms: { bend: undefined },
       pins: { head: { y: 0.5 }, hips: { y: 16 } },
-    },
-    keyframes: [{ duration: 0.2, hold: 3.6 }],
+    }),
   },
   {
     id: 'seated-forward-fold',
@@ -138,11 +142,14 @@ export const animations: Animation[] = [
     muscles: ['hamstrings', 'calves', 'latissimus'],
     camera: { azimuth: 98, elevation: 10 },
     base: {
-      pelvis: { y: near(82), z: near(-15), pitch: near(135) },
-      legs: { floor: [11, -62], pitch: 14, bend: 0 },
-      arms: { floor: [21, 62], bend: 0 },
-      pins: { head: { y: 19 } },
+      pelvis: { y: near(48), z: near(-3), pitch: near(80) },
+      legs: { joint: [11, -6], pitch: 80 },
+      arms: { floor: [21, 58], bend: 0 },
     },
-    keyframes: [{ duration: 0.2, hold: 3.6 }],
+    keyframes: createStretchKeyframes({
+      pelvis: { y: near(82), z: near(-17), pitch: near(135) },
+      legs: { floor: [11, -62], pitch: 14, bend: 0 },
+      pins: { head: { y: 19 } },
+    }),
   },
 ]

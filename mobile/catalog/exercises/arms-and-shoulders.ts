@@ -11,7 +11,7 @@ export const armAndShoulderExercises = [
     maxRecommendedSec: 90,
     cues: [
       'Lean on a wall with your hands at eye level.',
-      'Bend your elbows until your forearms touch, then press.',
+      'Lower your forearms to the wall, then press away.',
       'Keep your elbows no wider than your shoulders.',
     ],
   }),

@@ -269,7 +269,7 @@ export const planks = [
     cues: [
       'Begin in a high plank with your stomach tight.',
       'Walk your hands out past your head, then back.',
-      'Turn around before your lower back starts to sag.',
+      'Walk back in before your lower back starts to sag.',
     ],
   }),
 ]

@@ -10,8 +10,8 @@ export const floorHoldStretches = [
     posture: 'floor',
     defaultSec: 40,
     cues: [
-      'Kneel and sit back on your heels.',
-      'Walk your hands forward and rest your forehead.',
+      'From all fours, sit back on your heels.',
+      'Stretch your arms long and rest your forehead.',
       'Let your hips stay heavy instead of lifting.',
     ],
   }),
