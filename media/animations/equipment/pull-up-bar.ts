@@ -96,8 +96,13 @@ export const animations: Animation[] = [
     camera: { azimuth: 128, elevation: 6 },
     props: [pullUpBar],
     base: hanging,
-    keyframes: [...jumpToBar, { duration: 4, hold: 0.1, jump: BAR_JUMP_HEIGHT, pelvis: { z: -6 } }, ...landUnderBar],
-    posterIndex: 2,
+    keyframes: [
+      ...jumpToBar,
+      { duration: 2, pelvis: { y: 140, z: -10, pitch: -7 }, spine: { flex: -4 } },
+      { duration: 2, hold: 0.1, jump: BAR_JUMP_HEIGHT, pelvis: { z: -6 } },
+      ...landUnderBar,
+    ],
+    posterIndex: 3,
   },
   {
     id: 'chin-up',

@@ -7,12 +7,13 @@ import { isOnSecondSide } from '@/mobile/domain/playback/playback-progress'
 import { isTerminalStatus } from '@/mobile/domain/playback/playback-state'
 import { createSession } from '@/mobile/domain/session'
 import { theme } from '@/mobile/theme/theme'
-import { Screen } from '@/mobile/ui/ds/layout/screen'
+import { layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
 import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
 import { PlayerControls } from '@/mobile/ui/player/player-controls'
 import { PlayerHeader } from '@/mobile/ui/player/player-header'
 import { StepCaption } from '@/mobile/ui/player/step-caption'
 import { presentStep } from '@/mobile/ui/player/step-presentation'
+import { SwitchSidesBanner } from '@/mobile/ui/player/switch-sides-banner'
 import { useAnnouncement } from '@/mobile/ui/player/use-announcement'
 import { useBackgroundPause } from '@/mobile/ui/player/use-background-pause'
 import { useCuePlayer } from '@/mobile/ui/player/use-cue-player'
@@ -63,13 +64,17 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
           onExit={exitConfirmation.askToExit}
         />
         <WatchStatusBar link={watchLink} />
-        <ExerciseDemo
-          exercise={step.exercise}
-          nextExercise={step.followingExercise}
-          isMirrored={isSecondSide}
-          isPaused={status === 'paused'}
-          style={styles.demo}
-        />
+        <View style={styles.demo}>
+          {' '}
+          <ExerciseDemo
+            exercise={step.exercise}
+            nextExercise={step.followingExercise}
+            isMirrored={isSecondSide}
+            isPaused={status === 'paused'}
+            style={layoutStyles.fill}
+          />
+          {isSecondSide && <SwitchSidesBanner store={store} />}
+        </View>
         <StepCaption store={store} step={step} />
         <PlayerControls playback={playback} step={step} isPaused={status === 'paused'} />
       </View>

@@ -20,7 +20,7 @@ function getWorkLabel(step: WorkoutStep, exercise: Exercise, mode: Workout['mode
   return [
     mode === 'workout' && PHASE_LABELS[step.phase],
     exercise.stretchStyle ? STRETCH_STYLE_LABELS[exercise.stretchStyle] : 'Work',
-    exercise.isPerSide && (isSecondSide ? 'Switch sides' : 'First side'),
+    exercise.isPerSide && (isSecondSide ? 'Second side' : 'First side'),
   ]
     .filter(Boolean)
     .join(' · ')
