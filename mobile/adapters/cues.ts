@@ -26,18 +26,26 @@ const HAPTICS: Record<Cue, () => Promise<void>> = {
   finish: () => notificationAsync(NotificationFeedbackType.Success),
 }
 
-/** Preloads one player per tone. The players live as long as the process. */
+function configureAudio({ playInSilentMode }: { playInSilentMode: boolean }): Promise<void> {
+  return setAudioModeAsync({
+    playsInSilentMode: playInSilentMode,
+    interruptionMode: 'mixWithOthers',
+    shouldPlayInBackground: false,
+  })
+}
+
+/** Configures the audio session and preloads one player per tone. The players live as long as the process. */
 export function createCueAdapter(): CuePort {
+  // The default iOS category stops other apps' audio, and a video can play before the Player configures the session.
+  void configureAudio({ playInSilentMode: false })
   const players = mapValues(TONES, tone => createAudioPlayer(tone, { keepAudioSessionActive: true }))
   return {
-    configureAudio: ({ playInSilentMode }) =>
-      setAudioModeAsync({
-        playsInSilentMode: playInSilentMode,
-        interruptionMode: 'mixWithOthers',
-        shouldPlayInBackground: false,
-      }),
+    configureAudio,
     playTone(cue) {
-      void players[cue].seekTo(0).then(() => players[cue].play())
+      const player = players[cue]
+      // On Android, seeking restarts an ended player that is not paused, and only `play` checks the ringer mode.
+      player.pause()
+      void player.seekTo(0).then(() => player.play())
     },
     playHaptic(cue) {
       void HAPTICS[cue]()
