@@ -2,13 +2,9 @@ import { TRPCError } from '@trpc/server'
 import { z } from 'zod'
 
 import { procedure, router } from '@/mobile/api/trpc'
-import {
-  countSavedRoutinesUsing,
-  deleteCustomExercise,
-  hasDuplicateName,
-  selectExercise,
-} from '@/mobile/db/custom-exercise.dao'
-import { upsertExercises } from '@/mobile/db/exercise.dao'
+import { deleteCustomExercise, hasDuplicateName } from '@/mobile/db/custom-exercise.dao'
+import { selectExercise, upsertExercises } from '@/mobile/db/exercise.dao'
+import { countSavedRoutinesUsing } from '@/mobile/db/routine.dao'
 import { createCustomExercise, customExerciseFieldsSchema, updateCustomExercise } from '@/mobile/domain/custom-exercise'
 
 type SaveResult = { ok: true } | { ok: false; reason: 'duplicate_name' }

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, it, vi } from 'vitest'
 
-import { insertSession, selectSession } from '@/mobile/db/session.dao'
+import { upsertSession, selectSession } from '@/mobile/db/session.dao'
 import type { Session } from '@/mobile/domain/session'
 import { createEligibleSession } from '@/test/support/health-session'
 import { createTestApi, failWrites } from '@/test/support/test-api'
@@ -8,7 +8,7 @@ import { createTestApi, failWrites } from '@/test/support/test-api'
 async function createApiWithSession(overrides: Partial<Session> = {}) {
   const { api, database, ports } = await createTestApi()
   const session = createEligibleSession(overrides)
-  await database.write(db => insertSession(db, session))
+  await database.write(db => upsertSession(db, session))
   return {
     api,
     ports,

@@ -3,7 +3,7 @@ import { z } from 'zod'
 import { procedure, router } from '@/mobile/api/trpc'
 import { deleteSession, selectSession, selectSessionActivity, selectSessionPage } from '@/mobile/db/session.dao'
 
-const sessionIdInput = z.object({ sessionId: z.string() })
+const sessionIdInputSchema = z.object({ sessionId: z.string() })
 
 export const historyRouter = router({
   list: procedure
@@ -15,10 +15,10 @@ export const historyRouter = router({
     .query(({ ctx, input }) => ctx.database.read(db => selectSessionActivity(db, input.since))),
 
   get: procedure
-    .input(sessionIdInput)
+    .input(sessionIdInputSchema)
     .query(({ ctx, input }) => ctx.database.read(db => selectSession(db, input.sessionId))),
 
   delete: procedure
-    .input(sessionIdInput)
+    .input(sessionIdInputSchema)
     .mutation(({ ctx, input }) => ctx.database.write(db => deleteSession(db, input.sessionId))),
 })

@@ -8,19 +8,19 @@ import {
   updateActiveWorkout,
 } from '@/mobile/db/active-workout.dao'
 import type { Queryable } from '@/mobile/db/database'
-import { insertSession, selectSession } from '@/mobile/db/session.dao'
-import { selectWatchWorkout, upsertSession } from '@/mobile/db/watch.dao'
+import { selectSession, upsertSession } from '@/mobile/db/session.dao'
+import { selectWatchWorkout } from '@/mobile/db/watch-workout.dao'
 import { activeWorkoutSchema } from '@/mobile/domain/playback/playback-state'
 import { isEmptySession, type Session, sessionSchema } from '@/mobile/domain/session'
 import { keepLongerProgress } from '@/mobile/domain/watch/watch-result'
 
-/** The health writer comes from the database, where the hand-over to the watch is recorded, not from the caller. */
+/** The health writer comes from the database, where the delegation to the watch is recorded, not from the caller. */
 async function storeSession(db: Queryable, session: Session): Promise<void> {
-  const watchWorkout = await selectWatchWorkout(db, session.id)
   const storedSession = await selectSession(db, session.id)
   if (storedSession) return upsertSession(db, keepLongerProgress(storedSession, session))
 
-  await insertSession(db, { ...session, healthWriter: watchWorkout && !watchWorkout.hasResult ? 'watch' : 'phone' })
+  const watchWorkout = await selectWatchWorkout(db, session.id)
+  await upsertSession(db, { ...session, healthWriter: watchWorkout && !watchWorkout.hasResult ? 'watch' : 'phone' })
 }
 
 export const playbackRouter = router({

@@ -37,7 +37,7 @@ describe('delegateWorkout', () => {
     expect(await api.watch.delegateWorkout({ workoutId })).toBe(false)
   })
 
-  it('refuses when the result overtook the acknowledgement', async () => {
+  it('refuses when the result arrived before the acknowledgement', async () => {
     const { api } = await createTestApi()
     await api.watch.storeResult(createWatchResult({ healthWriter: 'phone' }, false))
     expect(await api.watch.delegateWorkout({ workoutId })).toBe(false)
@@ -80,7 +80,7 @@ describe('storeResult', () => {
     expect(await api.history.get({ sessionId })).toMatchObject({ activeSec: 153, isFinished: true, avgHr: 125 })
   })
 
-  it('hands the write back when the watch did not save', async () => {
+  it('makes the phone the writer when the watch did not save', async () => {
     const { api } = await createDelegatedApi()
     await api.playback.end(phoneSession)
     await api.watch.storeResult(createWatchResult({}, false))

@@ -1,10 +1,10 @@
 import { z } from 'zod'
 
 import { procedure, router } from '@/mobile/api/trpc'
-import { deleteActiveWorkout } from '@/mobile/db/active-workout.dao'
+import { deleteActiveWorkout, hasActiveWorkout } from '@/mobile/db/active-workout.dao'
 import type { Queryable } from '@/mobile/db/database'
-import { selectSession } from '@/mobile/db/session.dao'
-import { hasActiveWorkout, selectWatchWorkout, upsertSession, upsertWatchWorkout } from '@/mobile/db/watch.dao'
+import { selectSession, upsertSession } from '@/mobile/db/session.dao'
+import { selectWatchWorkout, upsertWatchWorkout } from '@/mobile/db/watch-workout.dao'
 import { isTerminalStatus } from '@/mobile/domain/playback/playback-state'
 import { isEmptySession, type Session } from '@/mobile/domain/session'
 import { type WatchResult, watchResultSchema } from '@/mobile/domain/watch/protocol'
@@ -40,8 +40,8 @@ async function storeResult(db: Queryable, result: WatchResult): Promise<Session 
 
 export const watchRouter = router({
   /**
-   * Hands the health write of a workout to the watch. Returns false when the workout has ended on either device.
-   * The watch is told only after this has returned true, so the devices never both hold the write. Idempotent.
+   * Delegates the health write of a workout to the watch. Returns false when the workout has ended on either device.
+   * The watch is told only after this has returned true, so only one device is the health writer. Idempotent.
    */
   delegateWorkout: procedure
     .input(z.object({ workoutId: z.string() }))

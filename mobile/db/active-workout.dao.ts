@@ -10,6 +10,10 @@ export async function selectLatestActiveWorkout(db: Queryable): Promise<ActiveWo
   return row ? omit(row, ['id']) : null
 }
 
+export async function hasActiveWorkout(db: Queryable, workoutId: string): Promise<boolean> {
+  return (await db.$count(activeWorkouts, eq(activeWorkouts.id, workoutId))) > 0
+}
+
 export async function insertActiveWorkout(db: Queryable, activeWorkout: ActiveWorkout): Promise<void> {
   await db
     .insert(activeWorkouts)

@@ -1,13 +1,9 @@
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
 
 import type { Queryable } from '@/mobile/db/database'
-import { exercises, routines } from '@/mobile/db/schema'
+import { exercises } from '@/mobile/db/schema'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { getNameKey } from '@/mobile/domain/name'
-
-export function selectExercise(db: Queryable, id: string): Promise<Exercise | undefined> {
-  return db.select().from(exercises).where(eq(exercises.id, id)).get()
-}
 
 /** True when a custom exercise other than `id` has `name`. Compared here, because SQLite folds only ASCII case. */
 export async function hasDuplicateName(db: Queryable, { id, name }: Pick<Exercise, 'id' | 'name'>): Promise<boolean> {
@@ -17,12 +13,6 @@ export async function hasDuplicateName(db: Queryable, { id, name }: Pick<Exercis
     .where(eq(exercises.isCustom, true))
   const nameKey = getNameKey(name)
   return rows.some(row => row.id !== id && getNameKey(row.name) === nameKey)
-}
-
-/** Searches the JSON text of `steps`, which avoids parsing every routine. */
-export function countSavedRoutinesUsing(db: Queryable, exerciseId: string): Promise<number> {
-  const stepJson = `"exerciseId":${JSON.stringify(exerciseId)}`
-  return db.$count(routines, and(eq(routines.saved, true), sql`instr(${routines.steps}, ${stepJson}) > 0`))
 }
 
 /** Routines are not changed: a step whose exercise is missing is a removed step. */

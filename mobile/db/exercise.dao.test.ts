@@ -37,6 +37,16 @@ test('a changed catalog leaves custom exercises and exclusions alone', async () 
   expect(await api.exercises.listExcludedIds()).toEqual(['squat'])
 })
 
+test('a new catalog entry does not replace a custom exercise that has its id', async () => {
+  const { api, database } = await createTestApi()
+  const customExercise = createExercise({ id: 'stair-climb', isCustom: true })
+  await database.write(db => upsertExercises(db, [customExercise]))
+
+  await database.write(db => syncCatalog(db, [createExercise({ id: 'stair-climb' })]))
+
+  expect(await api.exercises.list()).toContainEqual(customExercise)
+})
+
 test('a catalog update that fails part-way changes nothing', async () => {
   const { database } = await createTestApi()
   await expect(

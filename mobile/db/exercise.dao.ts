@@ -2,11 +2,13 @@ import { eq, getTableColumns, sql } from 'drizzle-orm'
 import { chunk, isEqual, mapValues } from 'es-toolkit'
 
 import type { Queryable } from '@/mobile/db/database'
+import { ROWS_PER_INSERT } from '@/mobile/db/insert-missing-rows'
 import { exclusions, exercises } from '@/mobile/db/schema'
 import { createExerciseMap, type Exercise } from '@/mobile/domain/exercise'
 
-/** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 100
+export async function selectExercise(db: Queryable, id: string): Promise<Exercise | null> {
+  return (await db.select().from(exercises).where(eq(exercises.id, id)).get()) ?? null
+}
 
 export function selectExercises(db: Queryable): Promise<Exercise[]> {
   return db
@@ -22,13 +24,17 @@ export async function upsertExercises(db: Queryable, rows: readonly Exercise[]):
   }
 }
 
-/** Writes the catalog entries that are new or changed. Deletes nothing, so stored ids keep resolving. */
+/**
+ * Writes the catalog entries that are new or changed. Deletes nothing, so stored ids keep resolving.
+ * Skips an entry whose id an imported custom exercise already has.
+ */
 export async function syncCatalog(db: Queryable, catalog: readonly Exercise[]): Promise<void> {
-  const storedExercises = createExerciseMap(await db.select().from(exercises).where(eq(exercises.isCustom, false)))
-  await upsertExercises(
-    db,
-    catalog.filter(exercise => !isEqual(exercise, storedExercises.get(exercise.id))),
-  )
+  const storedExercises = createExerciseMap(await db.select().from(exercises))
+  const changedEntries = catalog.filter(entry => {
+    const storedExercise = storedExercises.get(entry.id)
+    return !storedExercise?.isCustom && !isEqual(entry, storedExercise)
+  })
+  await upsertExercises(db, changedEntries)
 }
 
 export async function selectExcludedIds(db: Queryable): Promise<string[]> {

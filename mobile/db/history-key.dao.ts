@@ -3,9 +3,8 @@ import { union } from 'es-toolkit'
 
 import type { Queryable } from '@/mobile/db/database'
 import { historyKeys } from '@/mobile/db/schema'
+import { HISTORY_LENGTH } from '@/mobile/domain/generator/variety'
 import { listExerciseIds, type Routine } from '@/mobile/domain/routine'
-
-const HISTORY_LENGTH = 3
 
 /** Newest first. */
 export function selectHistoryKeys(db: Queryable): Promise<(typeof historyKeys.$inferSelect)[]> {

@@ -5,7 +5,7 @@ import { chunk } from 'es-toolkit'
 import type { Queryable } from '@/mobile/db/database'
 
 /** Keeps a statement far below SQLite's limit of 32,766 parameters. */
-const ROWS_PER_INSERT = 100
+export const ROWS_PER_INSERT = 100
 
 /** Skips each row whose primary key exists. Returns the number of rows inserted. */
 export async function insertMissingRows<Table extends SQLiteTable>(

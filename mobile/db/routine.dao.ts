@@ -1,4 +1,4 @@
-import { desc, eq } from 'drizzle-orm'
+import { and, desc, eq, sql } from 'drizzle-orm'
 
 import type { Queryable } from '@/mobile/db/database'
 import { insertMissingRows } from '@/mobile/db/insert-missing-rows'
@@ -32,6 +32,12 @@ export function selectSavedRoutinePage(db: Queryable, offset: number): Promise<P
     .where(eq(routines.saved, true))
     .orderBy(desc(routines.createdAt), NEWEST_ROW_FIRST)
   return selectPage(offset, limit => query.limit(limit).offset(offset))
+}
+
+/** Searches the JSON text of `steps`, which avoids parsing every routine. */
+export function countSavedRoutinesUsing(db: Queryable, exerciseId: string): Promise<number> {
+  const stepJson = `"exerciseId":${JSON.stringify(exerciseId)}`
+  return db.$count(routines, and(eq(routines.saved, true), sql`instr(${routines.steps}, ${stepJson}) > 0`))
 }
 
 /** Skips each routine whose id exists. Returns the number inserted. */

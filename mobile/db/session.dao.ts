@@ -9,9 +9,12 @@ import type { SessionActivity } from '@/mobile/domain/history/activity'
 import type { SessionSummary } from '@/mobile/domain/history/session-list'
 import type { Session } from '@/mobile/domain/session'
 
-/** Does nothing when a session with the same id exists. */
-export async function insertSession(db: Queryable, session: Session): Promise<void> {
-  await db.insert(sessions).values(session).onConflictDoNothing()
+export async function upsertSession(db: Queryable, session: Session): Promise<void> {
+  await db.insert(sessions).values(session).onConflictDoUpdate({ target: sessions.id, set: session })
+}
+
+export async function markSessionHealthSaved(db: Queryable, sessionId: string): Promise<void> {
+  await db.update(sessions).set({ healthSaved: true }).where(eq(sessions.id, sessionId))
 }
 
 export async function selectSession(db: Queryable, sessionId: string): Promise<Session | null> {

@@ -1,7 +1,7 @@
 import { dropRightWhile, uniq } from 'es-toolkit'
 import { z } from 'zod'
 
-import { customDurationSchema, type ExerciseMap } from '@/mobile/domain/exercise'
+import { customDurationSchema, type Exercise, type ExerciseMap } from '@/mobile/domain/exercise'
 import { generatorSettingsSchema } from '@/mobile/domain/generator-settings'
 import { nameSchema } from '@/mobile/domain/name'
 
@@ -43,6 +43,16 @@ export function sumStepDurations(steps: readonly Step[]): number {
   return steps.reduce((totalSec, step) => totalSec + getStepDurationSec(step), 0)
 }
 
+/** Returns null for a rest and for a removed step. */
+export function findStepExercise(step: Step, exercises: ExerciseMap): Exercise | null {
+  return step.exerciseId === null ? null : (exercises.get(step.exerciseId) ?? null)
+}
+
+/** The distinct exercises of `steps`, in play order. Rests and removed steps have none. */
+export function listStepExercises(steps: readonly Step[], exercises: ExerciseMap): Exercise[] {
+  return listExerciseIds(steps).flatMap(exerciseId => exercises.get(exerciseId) ?? [])
+}
+
 /** True for a work step whose custom exercise was deleted. */
 function isRemovedStep(step: Step, exercises: ExerciseMap): boolean {
   return step.exerciseId !== null && !exercises.has(step.exerciseId)
@@ -67,6 +77,6 @@ export function listExerciseIds(steps: readonly Step[]): string[] {
 
 /** True when `steps` has at least one stretch and no other exercise. */
 export function isStretchRoutine(steps: readonly Step[], exercises: ExerciseMap): boolean {
-  const kinds = listExerciseIds(steps).flatMap(exerciseId => exercises.get(exerciseId)?.kind ?? [])
-  return kinds.length > 0 && kinds.every(kind => kind === 'stretch')
+  const stepExercises = listStepExercises(steps, exercises)
+  return stepExercises.length > 0 && stepExercises.every(exercise => exercise.kind === 'stretch')
 }

@@ -4,13 +4,14 @@ import { act, render, screen } from '@testing-library/react-native'
 import { eq } from 'drizzle-orm'
 
 import { sessions } from '@/mobile/db/schema'
-import { insertSession } from '@/mobile/db/session.dao'
+import { upsertSession } from '@/mobile/db/session.dao'
 import type { Session } from '@/mobile/domain/session'
 import { TRPCProvider } from '@/mobile/ui/data/api'
 import { PortsContext } from '@/mobile/ui/data/ports-context'
 import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
 import { startApp } from '@/mobile/ui/root/start-app'
 import { setAppState } from '@/test/support/app-state'
+import { installFakeTimers } from '@/test/support/fake-timers'
 import { createEligibleSession } from '@/test/support/health-session'
 import { pressButton } from '@/test/support/render-app'
 import { createTestApi } from '@/test/support/test-api'
@@ -23,7 +24,7 @@ async function renderStatus(options: { session?: Partial<Session>; health?: Part
   const { database, ports } = await createTestApi()
   const health = Object.assign(ports.health, options.health)
   const session = createEligibleSession(options.session)
-  await database.write(db => insertSession(db, session))
+  await database.write(db => upsertSession(db, session))
 
   const { queryClient, trpcClient } = await startApp(ports)
   render(<HealthSaveStatus session={session} shouldSaveOnMount />, {
@@ -97,7 +98,7 @@ test('Retry saves the workout after a failed write', async () => {
 })
 
 test.each(['getStatus', 'saveWorkout'])('a hung %s call times out into the failed state', async method => {
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+  installFakeTimers()
   await renderStatus({ health: { [method]: neverResolve } })
   await act(() => jest.advanceTimersByTimeAsync(10_000))
   expect(await screen.findByText('Couldn’t save to health')).toBeOnTheScreen()
@@ -111,7 +112,7 @@ test('the phone does not write a workout that the watch saves', async () => {
   expect(health).toMatchObject({ promptCount: 0, writeCount: 0 })
 })
 
-test('the phone writes the workout when the watch hands the write back', async () => {
+test('the phone writes the workout when it becomes the health writer again', async () => {
   const { health, updateSession } = await renderStatus({ session: { healthWriter: 'watch' } })
   await screen.findByText('Your watch saves this workout')
   await updateSession({ healthWriter: 'phone' })

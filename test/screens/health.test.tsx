@@ -2,7 +2,7 @@ import { expect, jest, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { Linking } from 'react-native'
 
-import { insertSession } from '@/mobile/db/session.dao'
+import { upsertSession } from '@/mobile/db/session.dao'
 import { setAppState } from '@/test/support/app-state'
 import { createEligibleSession } from '@/test/support/health-session'
 import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
@@ -19,7 +19,7 @@ async function openSettings(healthOverrides: Partial<TestPorts['health']> = {}) 
 
 async function openUnsavedSession() {
   const { database, ports } = await createTestApi()
-  await database.write(db => insertSession(db, createEligibleSession()))
+  await database.write(db => upsertSession(db, createEligibleSession()))
   await renderApp(ports)
   await pressControl('tab', 'Saved')
   await pressControl('radio', 'History')

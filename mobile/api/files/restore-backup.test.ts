@@ -96,6 +96,13 @@ it('drops the exclusion of an unknown exercise', async () => {
   expect(await api.exercises.listExcludedIds()).toEqual(['squat'])
 })
 
+it('lets the phone save a session that was still delegated to the watch', async () => {
+  const { api, importText } = await createFileApi()
+  const session = createPastSession('2027-01-04T07:00Z', { healthWriter: 'watch' })
+  await importText(createBackupText({ sessions: [session] }))
+  expect(await api.health.saveSession({ sessionId: session.id })).toEqual({ isSaved: true })
+})
+
 it('stores timestamps in UTC', async () => {
   const { importText, readBackup } = await createFileApi()
   await importText(createBackupText({ sessions: [{ ...backup.sessions[0], startedAt: '2027-01-04T09:00+02:00' }] }))

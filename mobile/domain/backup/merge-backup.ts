@@ -4,6 +4,7 @@ import { type AppSettings, DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-sett
 import type { Backup } from '@/mobile/domain/backup/backup-file'
 import { createExerciseMap, type Exercise, type ExerciseMap } from '@/mobile/domain/exercise'
 import { assignUniqueNames, remapExerciseIds } from '@/mobile/domain/routine-file/merge-exercises'
+import type { Session } from '@/mobile/domain/session'
 
 /**
  * An id and a creation time identify a custom exercise across devices. When a different exercise has the id, the
@@ -13,6 +14,11 @@ function getFinalId({ id, createdAt }: Exercise, storedExercises: ExerciseMap): 
   const storedExercise = storedExercises.get(id)
   const isConflict = storedExercise && (!storedExercise.isCustom || storedExercise.createdAt !== createdAt)
   return isConflict ? `${id}@${createdAt}` : id
+}
+
+/** The watch sends its result to the phone that made the backup, so an unsaved session would wait for it forever. */
+function getRestoredHealthWriter({ healthSaved, healthWriter }: Session): Session['healthWriter'] {
+  return healthSaved ? healthWriter : 'phone'
 }
 
 /**
@@ -35,7 +41,11 @@ export function resolveBackup(backup: Backup, exercises: readonly Exercise[]): B
       .filter(id => finalIds.has(id) || storedExercises.has(id))
       .map(id => finalIds.get(id) ?? id),
     routines: backup.routines.map(routine => ({ ...routine, steps: remapExerciseIds(routine.steps, finalIds) })),
-    sessions: backup.sessions.map(session => ({ ...session, steps: remapExerciseIds(session.steps, finalIds) })),
+    sessions: backup.sessions.map(session => ({
+      ...session,
+      healthWriter: getRestoredHealthWriter(session),
+      steps: remapExerciseIds(session.steps, finalIds),
+    })),
   }
 }
 

@@ -9,6 +9,7 @@ import { generateRoutine } from '@/mobile/domain/generator/generate-routine'
 import { settingsArbitrary } from '@/test/support/arbitraries'
 import { createExercise, createSteps } from '@/test/support/factories'
 import {
+  createCooldownHolds,
   createLegSettings,
   createPool,
   createRounds,
@@ -21,7 +22,8 @@ import { createSeededRandom } from '@/test/support/random'
 const legs = createPool('legs', 4)
 const core = createPool('core', 2, { focusAreas: ['core'] })
 const moves = createWarmupMoves('move', 2, { defaultSec: 25 })
-const allExercises = [...legs, ...core, ...moves]
+const holds = createCooldownHolds('hold', 2)
+const allExercises = [...legs, ...core, ...moves, ...holds]
 const warmupSteps = [{ ...createSteps(['move-0', 30])[0], phase: 'warmup' }]
 
 function listIds(steps, stepOrder, settings = {}, exercises = allExercises) {
@@ -39,6 +41,19 @@ describe('listReplacements', () => {
 
   it('lists only warm-up moves for a warm-up step', () => {
     expect(listIds(warmupSteps, 0)).toEqual(['move-1'])
+  })
+
+  it.each([
+    ['move', 0, ['move-1']],
+    ['hold', 1, ['hold-1']],
+    ['removed step', 2, ['hold-1']],
+  ])('lists only stretches for a %s of a stretch routine', (_description, stepOrder, expectedIds) => {
+    expect(listIds(createSteps(['move-0', 25], ['hold-0', 30], ['deleted', 30]), stepOrder)).toEqual(expectedIds)
+  })
+
+  it('lists exercises for a removed main step when only the warm-up remains', () => {
+    const steps = createSteps(['move-0', 25], ['deleted', 40]).with(0, warmupSteps[0])
+    expect(listIds(steps, 1)).toEqual(legs.map(exercise => exercise.id))
   })
 
   it('keeps an area that only this step covers', () => {
@@ -99,6 +114,12 @@ describe('replaceExercise', () => {
 
   it('gives a warm-up step the new defaultSec', () => {
     expect(replaceFirst(warmupSteps)[0].durationSec).toBe(25)
+  })
+
+  it('gives a step of a stretch routine the new defaultSec', () => {
+    const steps = createSteps(['move-0', 60])
+    const [step] = replaceExercise({ steps, settings: createLegSettings(), stepOrder: 0, exercise: moves[1] })
+    expect(step.durationSec).toBe(25)
   })
 })
 

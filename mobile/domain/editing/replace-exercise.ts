@@ -4,9 +4,9 @@ import { getWorkStep, listNeighborSteps, listReplacedSteps } from '@/mobile/doma
 import type { Exercise, ExerciseMap } from '@/mobile/domain/exercise'
 import { filterLowestCost } from '@/mobile/domain/generator/arrays'
 import { listUncoveredAreas } from '@/mobile/domain/generator/coverage'
-import { filterPool } from '@/mobile/domain/generator/exercise-pool'
+import { filterPool, type WorkPhase } from '@/mobile/domain/generator/exercise-pool'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
-import type { Step } from '@/mobile/domain/routine'
+import { findStepExercise, isStretchRoutine, listStepExercises, type Step } from '@/mobile/domain/routine'
 
 type StepTarget = { steps: readonly Step[]; settings: GeneratorSettings; stepOrder: number }
 
@@ -17,9 +17,12 @@ export type ReplacementQuery = StepTarget & {
   exerciseMap: ExerciseMap
 }
 
-/** The exercises of `steps`. Rests and removed steps have none. */
-export function listStepExercises(steps: readonly Step[], exerciseMap: ExerciseMap): Exercise[] {
-  return steps.flatMap(step => (step.exerciseId === null ? [] : (exerciseMap.get(step.exerciseId) ?? [])))
+/** The phase whose pool supplies the replacement. A stretch routine has only main steps, and stays all stretches. */
+function getPoolPhase({ steps, stepOrder, exerciseMap }: ReplacementQuery): WorkPhase {
+  const step = getWorkStep(steps, stepOrder)
+  const mainSteps = steps.filter(({ phase }) => phase === 'main')
+  if (step.phase !== 'main' || !isStretchRoutine(mainSteps, exerciseMap)) return step.phase
+  return findStepExercise(step, exerciseMap)?.stretchStyle === 'move' ? 'warmup' : 'cooldown'
 }
 
 function filterByCoverage(
@@ -49,8 +52,9 @@ export function listReplacements(query: ReplacementQuery): Exercise[] {
   const roundSteps = steps.filter(step => step.phase === phase && affectedRounds.has(step.round))
   const usedIds = new Set([...roundSteps, ...listNeighborSteps(steps, replacedSteps)].map(step => step.exerciseId))
 
-  const candidates = filterPool(exercises, settings, phase).filter(exercise => !usedIds.has(exercise.id))
-  return phase === 'main' ? filterByCoverage(candidates, replacedSteps, query) : candidates
+  const poolPhase = getPoolPhase(query)
+  const candidates = filterPool(exercises, settings, poolPhase).filter(exercise => !usedIds.has(exercise.id))
+  return poolPhase === 'main' ? filterByCoverage(candidates, replacedSteps, query) : candidates
 }
 
 /** Puts `exercise` at `stepOrder`, and in the other rounds of a block or ladder. Custom durations are kept. */
@@ -58,7 +62,8 @@ export function replaceExercise({ steps, settings, stepOrder, exercise }: StepTa
   const replacedSteps = listReplacedSteps(steps, settings, stepOrder)
   return steps.map(step => {
     if (!replacedSteps.includes(step)) return step
-    const durationSec = step.phase === 'main' ? step.durationSec : exercise.defaultSec
+    const isTimedByStyle = step.phase === 'main' && exercise.kind === 'exercise'
+    const durationSec = isTimedByStyle ? step.durationSec : exercise.defaultSec
     return { ...step, exerciseId: exercise.id, durationSec }
   })
 }

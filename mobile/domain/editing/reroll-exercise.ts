@@ -1,16 +1,16 @@
 import { sumBy } from 'es-toolkit'
 
 import { getWorkStep, listNeighborSteps, listReplacedSteps } from '@/mobile/domain/editing/edit-target'
-import { listReplacements, listStepExercises, type ReplacementQuery } from '@/mobile/domain/editing/replace-exercise'
+import { listReplacements, type ReplacementQuery } from '@/mobile/domain/editing/replace-exercise'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { filterLowestCost } from '@/mobile/domain/generator/arrays'
 import { getConflictCost } from '@/mobile/domain/generator/neighbor-cost'
 import { pickWeighted, type RandomSource } from '@/mobile/domain/generator/sampling'
 import { groupByRecency, type RoutineHistory } from '@/mobile/domain/generator/variety'
 import { getAreaWeight, getDurationWeight, getSettingsWeight } from '@/mobile/domain/generator/weights'
-import { getStepDurationSec } from '@/mobile/domain/routine'
+import { getStepDurationSec, listStepExercises } from '@/mobile/domain/routine'
 
-/** Applied once for each neighbor in the other posture. */
+/** Applied once for each neighboring exercise in the other posture. */
 const POSTURE_CHANGE_WEIGHT = 0.2
 
 type RerollInput = ReplacementQuery & { recentRoutineExerciseIds: RoutineHistory; random: RandomSource }

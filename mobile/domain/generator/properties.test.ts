@@ -19,7 +19,7 @@ const customExercises = range(500).map(index =>
   createExercise({ id: `custom-${index}`, isCustom: true, focusAreas: [FOCUS_AREAS[index % FOCUS_AREAS.length]] }),
 )
 
-function generate(settings, exercises, seed, history = []) {
+function generateWithSeed(settings, exercises, seed, history = []) {
   return generateRoutine({ settings, exercises, recentRoutineExerciseIds: history, random: createSeededRandom(seed) })
 }
 
@@ -35,9 +35,9 @@ describe.each([
   /** Checks the second of two consecutive routines, so that the history is not empty. */
   function assertForEveryRoutine(check) {
     const property = fc.property(settingsArbitrary, exercisesArbitrary, fc.nat(), (settings, exercises, seed) => {
-      const previous = generate(settings, exercises, seed)
+      const previous = generateWithSeed(settings, exercises, seed)
       fc.pre(previous.ok)
-      const routine = generate(settings, exercises, seed, [listPhaseIds(previous.steps)])
+      const routine = generateWithSeed(settings, exercises, seed, [listPhaseIds(previous.steps)])
       const exerciseMap = createExerciseMap(exercises)
       check({ ...routine, settings, exercises, exerciseMap, previous, seed })
     })
@@ -107,7 +107,7 @@ describe.each([
 
   it('is deterministic for a random source', () => {
     assertForEveryRoutine(({ settings, exercises, previous, seed }) => {
-      expect(generate(settings, exercises, seed)).toEqual(previous)
+      expect(generateWithSeed(settings, exercises, seed)).toEqual(previous)
     })
   })
 
@@ -160,7 +160,7 @@ describe('against an exhaustive search of small pools', () => {
       fc.nat(),
       (exercises, blockSize, history, seed) => {
         const covers = listSubsets(exercises, blockSize).filter(subset => coversAreas(subset, FOCUS_AREAS))
-        const result = generate(
+        const result = generateWithSeed(
           createSettings({ timerStyle: 'blocks', blockSize, rounds: 1 }),
           exercises,
           seed,

@@ -5,7 +5,8 @@ import type { Exercise } from '@/mobile/domain/exercise'
 /** Exercise ids of earlier routines: the newest routine first, each in play order. */
 export type RoutineHistory = readonly (readonly string[])[]
 
-const HISTORY_LENGTH = 3
+/** The number of routines that variety considers. */
+export const HISTORY_LENGTH = 3
 
 /** Splits `pool` into non-empty tiers: exercises outside the history first, those of the newest routine last. */
 export function groupByRecency(pool: readonly Exercise[], history: RoutineHistory): Exercise[][] {

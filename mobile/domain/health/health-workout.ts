@@ -3,7 +3,8 @@ import { addSeconds } from 'date-fns/addSeconds'
 import type { Goal } from '@/mobile/domain/generator-settings'
 import type { Session } from '@/mobile/domain/session'
 
-export type HealthActivity = 'bodyweight' | 'intervals' | 'strength' | 'stretching'
+export const HEALTH_ACTIVITIES = ['bodyweight', 'intervals', 'strength', 'stretching'] as const
+export type HealthActivity = (typeof HEALTH_ACTIVITIES)[number]
 
 /** The entry that a Session becomes in the health store. */
 export type HealthWorkout = {

@@ -29,7 +29,8 @@ export type PlaybackPosition = z.infer<typeof playbackPositionSchema>
 export type ActiveWorkout = z.infer<typeof activeWorkoutSchema>
 
 /** `finished`: the last step ended or was skipped. `exited`: the user left before that. */
-export type PlaybackStatus = 'running' | 'paused' | 'finished' | 'exited'
+export const playbackStatusSchema = z.enum(['running', 'paused', 'finished', 'exited'])
+export type PlaybackStatus = z.infer<typeof playbackStatusSchema>
 
 export type PlaybackState = {
   steps: readonly WorkoutStep[]

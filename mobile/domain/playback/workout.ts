@@ -2,7 +2,7 @@ import { z } from 'zod'
 
 import { type ExerciseMap, exerciseSchema } from '@/mobile/domain/exercise'
 import { generatorSettingsSchema } from '@/mobile/domain/generator-settings'
-import { getPlayableSteps, isStretchRoutine, type Routine, stepSchema } from '@/mobile/domain/routine'
+import { findStepExercise, getPlayableSteps, isStretchRoutine, type Routine, stepSchema } from '@/mobile/domain/routine'
 
 export const workoutModeSchema = z.enum(['workout', 'stretch'])
 
@@ -34,7 +34,7 @@ export function createWorkout(input: {
   const steps = getPlayableSteps(routine.steps, exercises).map((step, order) => ({
     ...step,
     order,
-    exercise: step.exerciseId === null ? null : (exercises.get(step.exerciseId) ?? null),
+    exercise: findStepExercise(step, exercises),
   }))
   if (steps.length === 0) return null
 

@@ -61,11 +61,17 @@ export const fileExerciseSchema = exerciseSchema
     posture: true,
     maxRecommendedSec: true,
   })
-  .transform((exercise): Exercise => ({
-    ...getCustomExerciseDefaults(exercise.kind === 'exercise' ? 'exercise' : (exercise.stretchStyle ?? 'hold')),
-    ...exercise,
-    focusAreas: uniq(exercise.focusAreas),
-    equipment: uniq(exercise.equipment),
-    isCustom: true,
-    videoKey: null,
-  }))
+  .transform((exercise): Exercise => {
+    const defaults = getCustomExerciseDefaults(
+      exercise.kind === 'exercise' ? 'exercise' : (exercise.stretchStyle ?? 'hold'),
+    )
+    return {
+      ...defaults,
+      ...exercise,
+      stretchStyle: exercise.stretchStyle ?? defaults.stretchStyle,
+      focusAreas: uniq(exercise.focusAreas),
+      equipment: uniq(exercise.equipment),
+      isCustom: true,
+      videoKey: null,
+    }
+  })

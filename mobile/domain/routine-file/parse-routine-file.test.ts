@@ -78,6 +78,11 @@ describe('a file from another writer or editor', () => {
     expect(parseText(text)).toEqual(parseOrThrow(EXAMPLE))
   })
 
+  it('makes a stretch without a style a hold', () => {
+    const text = editExample({ 'customExercises[0].kind': 'stretch' })
+    expect(parseOrThrow(text).customExercises[0].stretchStyle).toBe('hold')
+  })
+
   it('reads a date without an offset as local time', () => {
     const { routine } = parseOrThrow(editExample({ 'routine.createdAt': '2027-01-04' }))
     expect(routine.createdAt).toBe(new Date(2027, 0, 4).toISOString())

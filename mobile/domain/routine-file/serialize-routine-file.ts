@@ -1,5 +1,5 @@
 import type { ExerciseMap } from '@/mobile/domain/exercise'
-import { getPlayableSteps, listExerciseIds, type Routine, sumStepDurations } from '@/mobile/domain/routine'
+import { getPlayableSteps, listStepExercises, type Routine, sumStepDurations } from '@/mobile/domain/routine'
 import { exceedsByteCount } from '@/mobile/domain/routine-file/parse-document'
 import { ROUTINE_FORMAT } from '@/mobile/domain/routine-file/routine-format'
 
@@ -17,9 +17,7 @@ export function serializeRoutineFile(routine: Routine, exercises: ExerciseMap): 
     format: ROUTINE_FORMAT.name,
     version: ROUTINE_FORMAT.version,
     routine: { ...routine, steps, totalSec: sumStepDurations(steps) },
-    customExercises: listExerciseIds(steps)
-      .flatMap(id => exercises.get(id) ?? [])
-      .filter(exercise => exercise.isCustom),
+    customExercises: listStepExercises(steps, exercises).filter(exercise => exercise.isCustom),
   }
   const text = JSON.stringify(document, null, 2)
   return exceedsByteCount(text, ROUTINE_FORMAT.maxByteCount) ? { ok: false, reason: 'too_large' } : { ok: true, text }

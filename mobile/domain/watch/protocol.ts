@@ -1,7 +1,8 @@
 import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 
-import { playbackPositionSchema } from '@/mobile/domain/playback/playback-state'
+import { playbackPositionSchema, playbackStatusSchema } from '@/mobile/domain/playback/playback-state'
+import { sessionSchema } from '@/mobile/domain/session'
 import { watchRoutineSchema } from '@/mobile/domain/watch/watch-routine'
 
 // The Swift counterpart is targets/watch/Core/Messages.swift. See docs/watch.md.
@@ -13,12 +14,12 @@ const snapshotSchema = z.object({
   workoutId: z.string(),
   /** Raised by each user action. See `getNextRevision`. */
   revision: z.int().min(0),
-  status: z.enum(['running', 'paused', 'finished', 'exited']),
+  status: playbackStatusSchema,
   position: playbackPositionSchema,
   /** The wall-clock time at which `position` is exact. */
   capturedAtEpochMs: z.number(),
   /** Changes from `phone` to `watch` only, whatever the revision. */
-  healthWriter: z.enum(['phone', 'watch']),
+  healthWriter: sessionSchema.shape.healthWriter,
 })
 
 /** Swift omits the key of a value that was not measured. */

@@ -1,4 +1,4 @@
-import { isTerminalStatus, type PlaybackState } from '@/mobile/domain/playback/playback-state'
+import { GET_READY_INDEX, isTerminalStatus, type PlaybackState } from '@/mobile/domain/playback/playback-state'
 import type { PlaybackProgress } from '@/mobile/domain/playback/reduce-playback'
 import { advanceTime } from '@/mobile/domain/playback/step-transitions'
 import { sumStepDurations } from '@/mobile/domain/routine'
@@ -23,7 +23,8 @@ function projectSnapshot(state: PlaybackState, snapshot: Snapshot, nowEpochMs: n
 
 function getTimelineOffsetMs(state: PlaybackState, { position }: PlaybackProgress): number {
   const { stepIndex, stepElapsedMs } = position
-  const stepStartSec = stepIndex < 0 ? -state.getReadySec : sumStepDurations(state.steps.slice(0, stepIndex))
+  const stepStartSec =
+    stepIndex === GET_READY_INDEX ? -state.getReadySec : sumStepDurations(state.steps.slice(0, stepIndex))
   return stepStartSec * 1000 + stepElapsedMs
 }
 

@@ -19,7 +19,7 @@ function roundMeasurement(value: number | null): number | null {
   return value === null ? null : Math.round(value)
 }
 
-/** A watch that has not saved the workout hands the write back to the phone. */
+/** When `healthSaved` is false, the phone becomes the health writer. */
 export function createWatchSession({ workout, metrics, healthSaved }: WatchResult): Session {
   // A Session holds exercise ids only, so no exercise needs to exist.
   const activeWorkout = restoreActiveWorkout(workout, new Map())

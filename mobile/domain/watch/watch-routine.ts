@@ -3,9 +3,9 @@ import { z } from 'zod'
 
 import type { ExerciseMap } from '@/mobile/domain/exercise'
 import { generatorSettingsSchema } from '@/mobile/domain/generator-settings'
-import { getHealthActivity } from '@/mobile/domain/health/health-workout'
+import { getHealthActivity, HEALTH_ACTIVITIES } from '@/mobile/domain/health/health-workout'
 import { type Workout, workoutModeSchema } from '@/mobile/domain/playback/workout'
-import { type Step, stepSchema } from '@/mobile/domain/routine'
+import { findStepExercise, type Step, stepSchema } from '@/mobile/domain/routine'
 
 /** The phase is its initial, and the step a tuple, so that the largest routine fits in an application context. */
 const PHASE_CODES = { warmup: 'w', main: 'm', cooldown: 'c', rest: 'r' } as const
@@ -25,7 +25,7 @@ export const watchRoutineSchema = z.object({
   routineId: z.string(),
   title: z.string(),
   mode: workoutModeSchema,
-  activity: z.enum(['bodyweight', 'intervals', 'strength', 'stretching']),
+  activity: z.enum(HEALTH_ACTIVITIES),
   getReadySec: z.int().min(0),
   haptics: z.boolean(),
   /** The generator settings, which the watch returns without reading them. */
@@ -85,9 +85,6 @@ export function restoreWorkout(workoutId: string, routine: WatchRoutine, exercis
     title: routine.title,
     mode: routine.mode,
     settings: generatorSettingsSchema.parse(JSON.parse(routine.settingsJson)),
-    steps: listSteps(routine).map(step => ({
-      ...step,
-      exercise: step.exerciseId === null ? null : (exercises.get(step.exerciseId) ?? null),
-    })),
+    steps: listSteps(routine).map(step => ({ ...step, exercise: findStepExercise(step, exercises) })),
   }
 }
