@@ -1,11 +1,13 @@
 import { afterEach, expect, jest, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, BackHandler } from 'react-native'
+import { ScreenStackItem } from 'react-native-screens'
 
 import { DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-settings'
 import { setAppState } from '@/test/support/app-state'
 import { createRoutine, createSteps } from '@/test/support/factories'
+import { advanceSeconds, installFakeTimers } from '@/test/support/fake-timers'
 import { pressButton, renderApp } from '@/test/support/render-app'
 import { createTestApi, failWrites } from '@/test/support/test-api'
 
@@ -17,14 +19,9 @@ async function startWorkout(settings = {}) {
   await api.generator.storeDraft(createRoutine({ steps }))
   await renderApp(ports)
   await pressButton('Open last workout')
-  // React's scheduler stalls for all later tests when one of its immediates is left on the fake clock.
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] })
+  installFakeTimers()
   await pressButton('Start')
   return ports
-}
-
-async function advanceSeconds(seconds) {
-  for (let second = 0; second < seconds; second++) await act(async () => jest.advanceTimersByTime(1000))
 }
 
 function selectSessions(ports) {
@@ -130,6 +127,18 @@ test('the clock stops while Exit asks, and continues on "Keep going"', async () 
   expect(screen.getByLabelText('9 seconds left')).toBeOnTheScreen()
 })
 
+test('the Android back button asks like Exit', async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener')
+  await startWorkout()
+  await act(async () => addBackListener.mock.calls.findLast(([, handleBackPress]) => handleBackPress()))
+  expect(screen.getByText('End workout?')).toBeOnTheScreen()
+})
+
+test('the iOS back swipe is off', async () => {
+  await startWorkout()
+  expect(screen.UNSAFE_getAllByType(ScreenStackItem).at(-1).props.gestureEnabled).toBe(false)
+})
+
 test('exiting stores a partial session', async () => {
   const ports = await startWorkout()
   await advanceSeconds(12)
@@ -166,4 +175,16 @@ test('End after a kill stores the session up to the last transition', async () =
   await pressButton('End')
   await screen.findByText('Workout ended')
   expect(selectSessions(ports)).toEqual([[15, 1, 0, 0]])
+})
+
+test('Resume after a kill continues from the last pause', async () => {
+  const ports = await startWorkout()
+  await advanceSeconds(4)
+  await pressButton('Pause')
+  screen.unmount()
+  jest.useRealTimers()
+  await renderApp(ports)
+  installFakeTimers()
+  await pressButton('Resume')
+  expect(screen.getByLabelText('6 seconds left')).toBeOnTheScreen()
 })

@@ -2,7 +2,8 @@ import { expect, test } from '@jest/globals'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { builtInExercises } from '@/mobile/catalog'
-import { createRoutine, createSettings, createSteps } from '@/test/support/factories'
+import { upsertExercises } from '@/mobile/db/exercise.dao'
+import { createExercise, createRoutine, createSettings, createSteps } from '@/test/support/factories'
 import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
 import { createTestApi, failWrites } from '@/test/support/test-api'
 
@@ -67,6 +68,17 @@ test('a custom time can apply to every round', async () => {
   await pressControl('switch', 'Every round')
   await pressButton('Set time')
   expect(screen.getByLabelText('Total 3:20')).toBeOnTheScreen()
+})
+
+test('the default seconds of a custom exercise preset its custom time', async () => {
+  const { api, database, ports } = await createTestApi()
+  await database.write(db => upsertExercises(db, [createExercise({ id: 'custom', isCustom: true, defaultSec: 75 })]))
+  await api.generator.storeDraft(createRoutine({ steps: createSteps(['custom', 40]) }))
+  await renderApp(ports)
+  await pressButton('Open last workout')
+  await pressButton(/^Step 1,/)
+  await pressButton('Set a custom time')
+  expect(screen.getByLabelText('Seconds')).toHaveDisplayValue('75')
 })
 
 test('a custom time can be reset', async () => {

@@ -5,6 +5,7 @@ import type { WatchConnection } from '@/dev/stand-ins/simulated-watch/state'
 import { DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-settings'
 import { setAppState } from '@/test/support/app-state'
 import { createRoutine, createSteps } from '@/test/support/factories'
+import { advanceSeconds, installFakeTimers } from '@/test/support/fake-timers'
 import { pressButton, renderApp } from '@/test/support/render-app'
 import { createTestApi } from '@/test/support/test-api'
 import type { TestPorts } from '@/test/support/test-ports'
@@ -19,7 +20,7 @@ async function launchApp(connection: WatchConnection = 'reachable') {
   ports.health.status = 'granted'
   ports.watch.setConnection(connection)
   await renderApp(ports)
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] })
+  installFakeTimers()
   return ports
 }
 
@@ -29,10 +30,6 @@ async function startOnPhone(connection?: WatchConnection) {
   await pressButton('Start')
   await advanceSeconds(1)
   return ports
-}
-
-async function advanceSeconds(seconds: number) {
-  for (let second = 0; second < seconds; second++) await act(async () => jest.advanceTimersByTime(1000))
 }
 
 async function runOnWatch(action: () => void) {
