@@ -123,7 +123,7 @@ export const animations: Animation[] = [
     posterIndex: 2,
   },
   {
-    id: 'down-dog-to-cobra',
+    id: 'down-dog-to-up-dog',
     muscles: ['hamstrings', 'calves', 'abdominals', 'latissimus'],
     camera: { azimuth: 80, elevation: 10 },
     base: { legs: { floor: [11, -66], bend: 0 }, arms: { floor: [22, 64], bend: 0 } },

@@ -24,7 +24,9 @@ export function getPosterSegment(animation: Animation, { segments }: Motion): Se
 
 export function encodePoster(model: FigureModel, animation: Animation, motion: Motion): Promise<Buffer> {
   const pose = sampleMotion(motion, getPosterSegment(animation, motion).startFrame)
-  const scene = createScene(model, animation, { poses: [pose], size: POSTER_SIZE, angle: animation.camera })
+  // A hanging figure is far above the mat, and would be small in an image that held both.
+  const canOmitMat = animation.props?.some(prop => prop.kind === 'bar')
+  const scene = createScene(model, animation, { poses: [pose], size: POSTER_SIZE, angle: animation.camera, canOmitMat })
   return createSharpImage(renderFrame(scene, pose))
     .webp({ quality: 78, alphaQuality: 60, effort: 5, smartSubsample: true })
     .toBuffer()

@@ -32,6 +32,8 @@ interface Framing {
   poses: MotionSample[]
   size: number
   angle: CameraAngle
+  /** Lets the mat fall outside the image. */
+  canOmitMat?: boolean
 }
 
 /** Fraction of the image that the figure and its props span. */
@@ -51,7 +53,8 @@ function getBoundingCorners({ mesh }: Drawable): Sphere[] {
   }))
 }
 
-export function createScene(model: FigureModel, animation: Animation, { poses, size, angle }: Framing): Scene {
+export function createScene(model: FigureModel, animation: Animation, framing: Framing): Scene {
+  const { poses, size, angle, canOmitMat } = framing
   const { props = [] } = animation
   const body = poses.flatMap(({ skeleton }) => getBodySpheres(skeleton))
   const fixedProps = createFixedProps(props, body)
@@ -64,7 +67,8 @@ export function createScene(model: FigureModel, animation: Animation, { poses, s
     -MAT_ALLOWANCE,
     (matBounds.min.y + matBounds.max.y) / 2,
   )
-  const camera = fitCamera(angle, [...body, ...propCorners, { center: matCenter, radius: 0 }], FILL)
+  const matPoints = canOmitMat ? [] : [{ center: matCenter, radius: 0 }]
+  const camera = fitCamera(angle, [...body, ...propCorners, ...matPoints], FILL)
   return {
     figure: createFigure(model, animation.muscles),
     props,

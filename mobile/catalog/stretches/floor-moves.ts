@@ -88,8 +88,8 @@ export const floorMoveStretches = [
     ],
   }),
   defineMoveStretch({
-    id: 'down-dog-to-cobra',
-    name: 'Down Dog to Cobra',
+    id: 'down-dog-to-up-dog',
+    name: 'Down Dog to Up Dog',
     focusAreas: ['shoulders', 'core', 'legs'],
     difficulty: 2,
     stretchCategory: 'full_body',
