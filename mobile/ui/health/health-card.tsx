@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
 import { OutlineButton } from '@/mobile/ui/ds/buttons/buttons'
+import { useLiveRegion } from '@/mobile/ui/ds/feedback/announcements'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
 import { RowText } from '@/mobile/ui/ds/surfaces/list-row'
 import { type Tone, TONE_COLORS } from '@/mobile/ui/ds/typography/text'
@@ -18,6 +19,7 @@ export type HealthCardProps = {
 }
 
 export function HealthCard({ icon: Icon, tone, title, description, action }: HealthCardProps): ReactNode {
+  useLiveRegion(title)
   return (
     <Card>
       <View accessible role="status" aria-live="polite" style={styles.status}>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query'
+import { noop } from 'es-toolkit'
 import { type ReactNode, useState } from 'react'
 
 import { getStepContext } from '@/mobile/domain/playback/playback-progress'
@@ -36,7 +37,8 @@ export function ResumePrompt({ activeWorkout }: { activeWorkout: ActiveWorkout }
     <Dialog
       title="Pick up where you left off?"
       message={`${workout.title} stopped at step ${workStepNumber} of ${workStepCount}, ${exercise.name}.`}
-      onClose={endWorkout}
+      // Either answer is final, so a stray back gesture gives neither.
+      onClose={noop}
     >
       <PrimaryButton label="Resume" onPress={resumeWorkout} />
       <OutlineButton label="End" onPress={endWorkout} />

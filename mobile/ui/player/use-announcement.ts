@@ -1,8 +1,8 @@
 import { useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
 
 import { usePorts } from '@/mobile/ui/data/ports-context'
 import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
+import { announceMessage } from '@/mobile/ui/ds/feedback/announcements'
 
 /** Announces `text` to screen readers whenever it changes, and speaks it when the voice coach is on. */
 export function useAnnouncement(text: string): void {
@@ -10,7 +10,7 @@ export function useAnnouncement(text: string): void {
   const { sound, voiceCoach } = useAppSettings()
   const shouldSpeak = sound && voiceCoach
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
+  useEffect(() => announceMessage(text), [text])
 
   useEffect(() => {
     if (!shouldSpeak) return

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen'
 import { type ReactNode, useEffect, useState } from 'react'
 
 import { isNewerDatabaseError } from '@/mobile/api/context'
@@ -9,6 +10,8 @@ import { type AppRuntime, startApp } from '@/mobile/ui/root/start-app'
 
 type Startup = { status: 'loading' } | { status: 'failed'; error: unknown } | { status: 'ready'; runtime: AppRuntime }
 type StartupGateProps = { ports: Ports; children: (runtime: AppRuntime) => ReactNode }
+
+void SplashScreen.preventAutoHideAsync()
 
 async function runStartup(ports: Ports): Promise<Startup> {
   // The error screen needs the fonts too. If they fail to load, text uses the system font.
@@ -25,6 +28,7 @@ export function StartupGate({ ports, children }: StartupGateProps): ReactNode {
 
   useEffect(() => {
     if (isLoading) void runStartup(ports).then(setStartup)
+    else SplashScreen.hide()
   }, [isLoading, ports])
 
   if (startup.status === 'ready') return children(startup.runtime)

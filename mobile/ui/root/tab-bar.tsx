@@ -5,7 +5,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing'
 import SquarePlus from 'lucide-react-native/icons/square-plus'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { theme } from '@/mobile/theme/theme'
@@ -22,6 +22,9 @@ const TABS: { name: keyof TabRoutes; label: string; icon: LucideIcon }[] = [
   { name: 'MyExercises', label: 'My Exercises', icon: SquarePlus },
 ]
 
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+
 type TabBarProps = { selectedIndex: number; onSelect: (name: keyof TabRoutes) => void }
 
 /** Tabs take their label's width, so that "My Exercises" is never truncated on a 320-point screen. */
@@ -34,7 +37,7 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
         return (
           <Touchable
             key={name}
-            role="tab"
+            role={TAB_ROLE}
             label={label}
             aria-selected={index === selectedIndex}
             accessibilityShowsLargeContentViewer

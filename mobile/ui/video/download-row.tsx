@@ -10,6 +10,7 @@ import type { DownloadSummary, FailureReason } from '@/mobile/domain/downloads/v
 import { theme } from '@/mobile/theme/theme'
 import { TextButton } from '@/mobile/ui/ds/buttons/buttons'
 import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
+import { useLiveRegion } from '@/mobile/ui/ds/feedback/announcements'
 import { ActionRow, rowStyles, RowText } from '@/mobile/ui/ds/surfaces/list-row'
 import { BodyStrong, Caption } from '@/mobile/ui/ds/typography/text'
 import { formatCount } from '@/mobile/ui/text/format'
@@ -31,6 +32,9 @@ export function DownloadRow({ exerciseIds, label, children }: DownloadRowProps):
   const summary = useDownloadSummary(exerciseIds)
   const actions = useDownloadActions()
   const start = (): void => actions.start(exerciseIds)
+  useLiveRegion(
+    summary?.status === 'failed' ? `Download failed. ${FAILURE_MESSAGES[summary.failureReason]}` : undefined,
+  )
 
   return (
     <View style={styles.container}>

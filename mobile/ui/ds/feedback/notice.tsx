@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
+import { useLiveRegion } from '@/mobile/ui/ds/feedback/announcements'
 import { Body, TONE_COLORS } from '@/mobile/ui/ds/typography/text'
 
 type NoticeProps = PropsWithChildren<{
@@ -13,6 +14,7 @@ type NoticeProps = PropsWithChildren<{
 
 /** An inline message. `children` are actions below it. */
 export function Notice({ message, tone, children }: NoticeProps): ReactNode {
+  useLiveRegion(message)
   return (
     <View role="alert" aria-live="polite" style={[styles.notice, styles[tone]]}>
       <View style={styles.icon}>

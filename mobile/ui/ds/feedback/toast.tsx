@@ -1,11 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { type ReactNode, useEffect } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { create } from 'zustand'
 
 import { theme } from '@/mobile/theme/theme'
+import { announceMessage } from '@/mobile/ui/ds/feedback/announcements'
 import { Body, TONE_COLORS } from '@/mobile/ui/ds/typography/text'
 
 type Toast = { message: string; tone: 'success' | 'danger' }
@@ -36,7 +37,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => hideToast, [])
   useEffect(() => {
     if (!toast) return
-    AccessibilityInfo.announceForAccessibility(toast.message)
+    announceMessage(toast.message)
     const timeout = setTimeout(hideToast, TOAST_DURATION_MS[toast.tone])
     return () => clearTimeout(timeout)
   }, [toast])

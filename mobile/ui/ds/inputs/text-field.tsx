@@ -2,6 +2,7 @@ import { type ReactNode, type Ref, useState } from 'react'
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
+import { useLiveRegion } from '@/mobile/ui/ds/feedback/announcements'
 import { Caption, Label } from '@/mobile/ui/ds/typography/text'
 
 type TextFieldProps = Omit<TextInputProps, 'style'> & {
@@ -49,6 +50,7 @@ export function TextField({ label, error, onFocus, onBlur, ...inputProps }: Text
 }
 
 export function FieldError({ error }: { error: string | undefined }): ReactNode {
+  useLiveRegion(error)
   if (error === undefined) return null
   return (
     <Caption role="alert" aria-live="polite" tone="danger">

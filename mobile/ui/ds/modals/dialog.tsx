@@ -8,7 +8,7 @@ import { Body, Heading } from '@/mobile/ui/ds/typography/text'
 type DialogProps = PropsWithChildren<{
   title: string
   message?: string
-  /** Called by the Android back button. */
+  /** Called by the Android back button and VoiceOver's escape gesture. */
   onClose: () => void
 }>
 
@@ -18,8 +18,11 @@ export function Dialog({ title, message, onClose, children }: DialogProps): Reac
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.overlay, { paddingTop: insets.top }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrollContent}>
-          <View style={styles.dialog}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.scrollContent, { paddingBottom: insets.bottom + theme.spacing.xl }]}
+        >
+          <View onAccessibilityEscape={onClose} style={styles.dialog}>
             <Heading>{title}</Heading>
             {message !== undefined && <Body tone="secondary">{message}</Body>}
             {children}

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react'
-import { Modal } from 'react-native'
+import { Modal, View } from 'react-native'
 
 import { TopBar } from '@/mobile/ui/ds/layout/headers'
-import { Screen } from '@/mobile/ui/ds/layout/screen'
+import { layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
 
 type FullScreenModalProps = PropsWithChildren<{ label: string; onClose: () => void }>
 
@@ -10,10 +10,12 @@ type FullScreenModalProps = PropsWithChildren<{ label: string; onClose: () => vo
 export function FullScreenModal({ label, onClose, children }: FullScreenModalProps): ReactNode {
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={label} onRequestClose={onClose}>
-      <Screen>
-        <TopBar onBack={onClose} />
-        {children}
-      </Screen>
+      <View onAccessibilityEscape={onClose} style={layoutStyles.fill}>
+        <Screen>
+          <TopBar onBack={onClose} />
+          {children}
+        </Screen>
+      </View>
     </Modal>
   )
 }

@@ -1,0 +1,15 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo, Platform } from 'react-native'
+
+/** On iOS the message is queued, because the speech that follows a change of screen would cut it off. */
+export function announceMessage(message: string): void {
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true })
+  else AccessibilityInfo.announceForAccessibility(message)
+}
+
+/** Announces `message` on iOS, which ignores `aria-live`. Call it beside an element that has that prop. */
+export function useLiveRegion(message: string | undefined): void {
+  useEffect(() => {
+    if (Platform.OS === 'ios' && message !== undefined) announceMessage(message)
+  }, [message])
+}
