@@ -23,7 +23,7 @@ describe('customExerciseFieldsSchema', () => {
   })
 
   it.each(['', 'abc', '4', '601', '30.5', '-30'])('rejects "%s" as the default seconds', defaultSec => {
-    expect(listErrorMessages({ defaultSec })).toEqual(['Enter a whole number from 5 to 600.'])
+    expect(listErrorMessages({ defaultSec })).toEqual(['Enter a whole number of seconds from 5 to 600.'])
   })
 
   it.each([5, 600])('converts the text "%i" to a number of seconds', seconds => {

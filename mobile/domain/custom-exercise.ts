@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 import {
   CUSTOM_DURATION_RANGE,
-  customDurationSchema,
+  customDurationInputSchema,
   difficultySchema,
   equipmentSchema,
   type Exercise,
@@ -14,7 +14,6 @@ import { nameSchema } from '@/mobile/domain/name'
 export const CUSTOM_EXERCISE_TYPES = ['exercise', 'hold', 'move'] as const
 
 const MAX_NOTES_LENGTH = 2000
-const DURATION_ERROR = `Enter a whole number from ${CUSTOM_DURATION_RANGE.min} to ${CUSTOM_DURATION_RANGE.max}.`
 
 /** What the user enters. The form and the procedure both validate with it. */
 export const customExerciseFieldsSchema = z.object({
@@ -23,9 +22,7 @@ export const customExerciseFieldsSchema = z.object({
   focusAreas: z.array(focusAreaSchema).min(1, 'Choose at least one focus area.'),
   difficulty: difficultySchema,
   equipment: z.array(equipmentSchema),
-  defaultSec: z.coerce
-    .number<string | number>(DURATION_ERROR)
-    .refine(seconds => customDurationSchema.safeParse(seconds).success, DURATION_ERROR),
+  defaultSec: customDurationInputSchema,
   cues: z.string().trim().max(MAX_NOTES_LENGTH, `Use ${MAX_NOTES_LENGTH} characters or fewer.`),
   isPerSide: z.boolean(),
   isCardio: z.boolean(),

@@ -37,6 +37,13 @@ export const equipmentSchema = z.enum(EQUIPMENT)
 export const difficultySchema = z.literal(DIFFICULTIES)
 export const customDurationSchema = z.int().min(CUSTOM_DURATION_RANGE.min).max(CUSTOM_DURATION_RANGE.max)
 
+const DURATION_ERROR = `Enter a whole number of seconds from ${CUSTOM_DURATION_RANGE.min} to ${CUSTOM_DURATION_RANGE.max}.`
+
+/** `customDurationSchema` for a form field, whose value is text. */
+export const customDurationInputSchema = z.coerce
+  .number<string | number>(DURATION_ERROR)
+  .refine(seconds => customDurationSchema.safeParse(seconds).success, DURATION_ERROR)
+
 export const exerciseSchema = z.object({
   id: z.string().min(1),
   name: z.string().min(1),

@@ -1,7 +1,7 @@
 import { beforeEach, expect, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 
 async function searchLibrary(query: string) {
   await act(async () => fireEvent.changeText(screen.getByLabelText('Search exercises'), query))
@@ -15,7 +15,7 @@ async function setFilter(filterLabel: string, optionLabel: string) {
 
 beforeEach(async () => {
   await renderApp()
-  await pressControl('tab', 'Exercises')
+  await openTab('Exercises')
 })
 
 test('search and filters combine', async () => {

@@ -1,10 +1,11 @@
 import { expect, test } from '@jest/globals'
+import Slider from '@react-native-community/slider'
 import { fireEvent, screen } from '@testing-library/react-native'
 
 import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
 
 function setSlider(label, value) {
-  fireEvent(screen.getByLabelText(label), 'valueChange', value)
+  fireEvent(screen.getByLabelText(label).findByType(Slider), 'valueChange', value)
 }
 
 function listCheckedAreas() {
@@ -38,6 +39,13 @@ test('the length and exercise count follow the inputs', async () => {
   setSlider('Time', 10)
   await pressControl('radio', 'Fat Burn')
   expect(screen.getByLabelText('Length 9:40, 11 exercises')).toBeOnTheScreen()
+})
+
+test('a screen reader can adjust a slider', async () => {
+  await renderApp()
+  const slider = screen.getByRole('adjustable', { name: 'Time' })
+  fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } })
+  expect(slider).toHaveAccessibilityValue({ text: '16 min' })
 })
 
 test('Repeating Blocks disables the time control and shows the computed length', async () => {

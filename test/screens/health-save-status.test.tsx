@@ -27,7 +27,7 @@ async function renderStatus(options: { session?: Partial<Session>; health?: Part
   await database.write(db => upsertSession(db, session))
 
   const { queryClient, trpcClient } = await startApp(ports)
-  render(<HealthSaveStatus session={session} shouldSaveOnMount />, {
+  render(<HealthSaveStatus session={session} shouldAutoSave />, {
     wrapper: ({ children }) => (
       <PortsContext value={ports}>
         <QueryClientProvider client={queryClient}>
@@ -41,7 +41,7 @@ async function renderStatus(options: { session?: Partial<Session>; health?: Part
 
   async function updateSession(changes: Partial<Session>) {
     await database.write(db => db.update(sessions).set(changes).where(eq(sessions.id, session.id)))
-    screen.rerender(<HealthSaveStatus session={{ ...session, ...changes }} shouldSaveOnMount />)
+    screen.rerender(<HealthSaveStatus session={{ ...session, ...changes }} shouldAutoSave />)
   }
   return { health, updateSession }
 }

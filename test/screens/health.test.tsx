@@ -5,7 +5,7 @@ import { Linking } from 'react-native'
 import { upsertSession } from '@/mobile/db/session.dao'
 import { setAppState } from '@/test/support/app-state'
 import { createEligibleSession } from '@/test/support/health-session'
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 import { createTestApi } from '@/test/support/test-api'
 import { createTestPorts, type TestPorts } from '@/test/support/test-ports'
 
@@ -21,7 +21,7 @@ async function openUnsavedSession() {
   const { database, ports } = await createTestApi()
   await database.write(db => upsertSession(db, createEligibleSession()))
   await renderApp(ports)
-  await pressControl('tab', 'Saved')
+  await openTab('Saved')
   await pressControl('radio', 'History')
   await pressButton(/^Core \+ Legs,/)
   return ports.health

@@ -1,7 +1,7 @@
 import { beforeEach, describe, expect, test } from '@jest/globals'
 import { act, fireEvent, screen } from '@testing-library/react-native'
 
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 import { failWrites } from '@/test/support/test-api'
 import type { TestPorts } from '@/test/support/test-ports'
 
@@ -25,7 +25,7 @@ async function addExercise(name: string) {
 
 beforeEach(async () => {
   ports = await renderApp()
-  await pressControl('tab', 'My Exercises')
+  await openTab('My Exercises')
 })
 
 test('an empty list invites the first exercise', () => {
@@ -40,7 +40,7 @@ describe('the form', () => {
     expect(screen.getAllByRole('alert').map(alert => alert.props.children)).toEqual([
       'Enter a name.',
       'Choose at least one focus area.',
-      'Enter a whole number from 5 to 600.',
+      'Enter a whole number of seconds from 5 to 600.',
     ])
   })
 

@@ -1,7 +1,7 @@
 import { afterEach, expect, jest, test } from '@jest/globals'
 import { act, screen } from '@testing-library/react-native'
 import { useKeepAwake } from 'expo-keep-awake'
-import { AccessibilityInfo, BackHandler } from 'react-native'
+import { AccessibilityInfo, Platform, BackHandler } from 'react-native'
 import { ScreenStackItem } from 'react-native-screens'
 
 import { DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-settings'
@@ -105,7 +105,8 @@ const ANNOUNCEMENTS = [
 test('each step is announced to screen readers', async () => {
   await startWorkout()
   await advanceSeconds(25)
-  const announcements = jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls.flat()
+  const method = Platform.OS === 'ios' ? 'announceForAccessibilityWithOptions' : 'announceForAccessibility'
+  const announcements = jest.mocked(AccessibilityInfo[method]).mock.calls.map(([message]) => message)
   expect(announcements.slice(0, ANNOUNCEMENTS.length)).toEqual(ANNOUNCEMENTS)
 })
 
@@ -164,6 +165,14 @@ test('a session that failed to store can be stored again', async () => {
   endFault()
   await pressButton('Try again')
   expect(selectSessions(ports)).toEqual([[25, 2, 0, 1]])
+})
+
+test('leaving the summary of a session that failed to store asks first', async () => {
+  failWrites(await startWorkout(), 'sessions')
+  await advanceSeconds(25)
+  await screen.findByText(/could not be added to your history/)
+  await pressButton('Done')
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen()
 })
 
 test('End after a kill stores the session up to the last transition', async () => {

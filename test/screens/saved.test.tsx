@@ -5,14 +5,14 @@ import type { Backup } from '@/mobile/domain/backup/backup-file'
 import { createSteps } from '@/test/support/factories'
 import { createFileApi } from '@/test/support/file-api'
 import { createBackupText, createPastSession, createRoutineFileText, createSavedRoutine } from '@/test/support/files'
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 import { failWrites } from '@/test/support/test-api'
 
 async function openSavedTab(backup: Partial<Backup> = {}) {
   const fileApi = await createFileApi()
   await fileApi.importText(createBackupText(backup))
   await renderApp(fileApi.ports)
-  await pressControl('tab', 'Saved')
+  await openTab('Saved')
   return fileApi
 }
 

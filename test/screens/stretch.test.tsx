@@ -1,11 +1,11 @@
 import { beforeEach, expect, test } from '@jest/globals'
 import { screen } from '@testing-library/react-native'
 
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, renderApp } from '@/test/support/render-app'
 
 beforeEach(async () => {
   await renderApp()
-  await pressControl('tab', 'Stretch')
+  await openTab('Stretch')
   await pressButton('Quick Cool-down')
 })
 

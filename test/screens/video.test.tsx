@@ -9,7 +9,7 @@ import { splitCues } from '@/mobile/domain/exercise'
 import { LOAD_TIMEOUT_MS, RETRY_INTERVAL_MS } from '@/mobile/ui/video/use-clip-loading'
 import { setAppState } from '@/test/support/app-state'
 import { videoPlayers } from '@/test/support/expo-video-mock'
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, renderApp } from '@/test/support/render-app'
 import { createTestPorts } from '@/test/support/test-ports'
 
 const UNAVAILABLE_MESSAGE = 'Video unavailable offline'
@@ -25,7 +25,7 @@ async function renderAppInMode(videoMode: VideoMode) {
 
 async function openSquatDetail(videoMode: VideoMode) {
   const ports = await renderAppInMode(videoMode)
-  await pressControl('tab', 'Exercises')
+  await openTab('Exercises')
   await act(async () => fireEvent.changeText(screen.getByLabelText('Search exercises'), 'squat'))
   await pressButton('Squat')
   return ports

@@ -6,7 +6,7 @@ import type { Session } from '@/mobile/domain/session'
 import { createExercise, createRoutine } from '@/test/support/factories'
 import { createEligibleSession } from '@/test/support/health-session'
 
-export function createCustom(id: string, overrides: Partial<Exercise> = {}): Exercise {
+export function createCustomExerciseFixture(id: string, overrides: Partial<Exercise> = {}): Exercise {
   return createExercise({ id, name: id, isCustom: true, ...overrides })
 }
 

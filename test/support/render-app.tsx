@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { Platform } from 'react-native'
 
 import { App } from '@/mobile/app'
 import { createTestPorts, type TestPorts } from '@/test/support/test-ports'
@@ -15,6 +16,10 @@ export async function renderApp(existingPorts?: TestPorts): Promise<TestPorts> {
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
   const control = await screen.findByRole(role, { name })
   await act(async () => fireEvent.press(control))
+}
+
+export function openTab(name: string): Promise<void> {
+  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name)
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

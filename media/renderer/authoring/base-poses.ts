@@ -2,7 +2,7 @@ import { extendPose, near } from '@/media/renderer/authoring/pose'
 import type { ArmPose, Pose, Prop } from '@/media/renderer/authoring/types'
 import { BAR, BENCH } from '@/media/renderer/dimensions'
 
-export const armsAtSides: ArmPose = { flex: 0, abduct: 8, bend: 8 }
+const armsAtSides: ArmPose = { flex: 0, abduct: 8, bend: 8 }
 export const handsOnHips: ArmPose = {
   space: 'pelvis',
   target: [18.5, 14, -1],
@@ -25,7 +25,7 @@ export const handsOnThighs: ArmPose = {
   fingers: [0, -1, -0.1],
 }
 /** Lying face up: the arms rest on the floor beside the body, palms down. */
-export const armsOnFloor: ArmPose = { upper: [0.22, -0.17, 1], palm: [0, -1, 0], fingers: [0.2, 0, 1], shape: 'flat' }
+const armsOnFloor: ArmPose = { upper: [0.22, -0.17, 1], palm: [0, -1, 0], fingers: [0.2, 0, 1], shape: 'flat' }
 
 /** The pelvis is as high as the legs allow, with the centre of mass over the planted feet. */
 export const standing: Pose = {

@@ -10,14 +10,19 @@ import { createPoolArbitrary, settingsArbitrary } from '@/test/support/arbitrari
 import { createSteps } from '@/test/support/factories'
 import { createPickedFile } from '@/test/support/fake-file-transfer'
 import { createFileApi } from '@/test/support/file-api'
-import { createBackupText, createCustom, createRoutineFileText, createSavedRoutine } from '@/test/support/files'
+import {
+  createBackupText,
+  createCustomExerciseFixture,
+  createRoutineFileText,
+  createSavedRoutine,
+} from '@/test/support/files'
 import { createSeededRandom } from '@/test/support/random'
 import { failWrites } from '@/test/support/test-api'
 
 const MEGABYTE = 1024 * 1024
 const ROUTINE_TEXT = createRoutineFileText(
   createSavedRoutine('Stairs', { steps: createSteps(['squat', 40], [null, 20], ['stair', 40]) }),
-  [createCustom('stair')],
+  [createCustomExerciseFixture('stair')],
 )
 
 function listPlayedSteps(routine: Routine, exercises: Exercise[]) {
@@ -110,7 +115,13 @@ function createMutationArbitrary(text: string) {
 
 it.each([
   ['routine file', ROUTINE_TEXT],
-  ['backup', createBackupText({ routines: [createSavedRoutine('Legs')], customExercises: [createCustom('stair')] })],
+  [
+    'backup',
+    createBackupText({
+      routines: [createSavedRoutine('Legs')],
+      customExercises: [createCustomExerciseFixture('stair')],
+    }),
+  ],
 ])('either stores a valid routine or changes nothing for a mutated %s', async (_description, text) => {
   const { ports, importText, readBackup } = await createFileApi()
   const countChanges = () => ports.sqlite.exec('SELECT total_changes()')[0].values[0][0]

@@ -7,7 +7,7 @@ import { createFileApi } from '@/test/support/file-api'
 import {
   createBackup,
   createBackupText,
-  createCustom,
+  createCustomExerciseFixture,
   createPastSession,
   createSavedRoutine,
 } from '@/test/support/files'
@@ -16,7 +16,7 @@ import { failWrites } from '@/test/support/test-api'
 const steps = createSteps(['stair', 40], [null, 20], ['deleted', 40])
 const backup = createBackup({
   settings: { ...DEFAULT_APP_SETTINGS, sound: false, getReadySec: 10 },
-  customExercises: [createCustom('stair', { name: 'Stair Step-Up' })],
+  customExercises: [createCustomExerciseFixture('stair', { name: 'Stair Step-Up' })],
   excludedExerciseIds: ['squat', 'stair'],
   routines: [createSavedRoutine('Stairs', { steps })],
   sessions: [createPastSession('2027-01-04T07:00Z', { steps, avgHr: 131.5, kcal: 88 })],
@@ -26,8 +26,8 @@ const backupText = createBackupText(backup)
 const OTHER_CREATED_AT = '2026-06-01T00:00:00.000Z'
 const COLLISIONS = [
   ['nothing', []],
-  ['a different exercise with the same name', [createCustom('other', { name: 'stair step-up' })]],
-  ['a different exercise with the same id', [createCustom('stair', { createdAt: OTHER_CREATED_AT })]],
+  ['a different exercise with the same name', [createCustomExerciseFixture('other', { name: 'stair step-up' })]],
+  ['a different exercise with the same id', [createCustomExerciseFixture('stair', { createdAt: OTHER_CREATED_AT })]],
 ] as const
 
 it('restores everything on an empty phone, removed steps included', async () => {
@@ -55,14 +55,18 @@ it.each(COLLISIONS)('changes nothing the second time on a phone that had %s', as
 
 it('numbers a custom exercise whose name a different one has', async () => {
   const { importText, readBackup } = await createFileApi()
-  await importText(createBackupText({ customExercises: [createCustom('other', { name: 'stair step-up' })] }))
+  await importText(
+    createBackupText({ customExercises: [createCustomExerciseFixture('other', { name: 'stair step-up' })] }),
+  )
   await importText(backupText)
   expect((await readBackup()).customExercises).toMatchObject([{ name: 'stair step-up' }, { name: 'Stair Step-Up (2)' }])
 })
 
 it('points every reference at the new id of an exercise whose id a different one has', async () => {
   const { importText, readBackup } = await createFileApi()
-  await importText(createBackupText({ customExercises: [createCustom('stair', { createdAt: OTHER_CREATED_AT })] }))
+  await importText(
+    createBackupText({ customExercises: [createCustomExerciseFixture('stair', { createdAt: OTHER_CREATED_AT })] }),
+  )
   await importText(backupText)
 
   const { routines, sessions, excludedExerciseIds, customExercises } = await readBackup()
@@ -129,7 +133,7 @@ it('restores 1,000 routines, 500 custom exercises and 5,000 sessions', async () 
   const longSteps = createSteps(...range(29).map((index): [string | null, number] => [index % 2 ? null : 'squat', 40]))
   const text = createBackupText({
     routines: range(1000).map(index => createSavedRoutine(`Routine ${index}`, { steps: longSteps })),
-    customExercises: range(500).map(index => createCustom(`Exercise ${index}`)),
+    customExercises: range(500).map(index => createCustomExerciseFixture(`Exercise ${index}`)),
     sessions: range(5000).map(index => createPastSession(new Date(2015, 0, index), { steps: longSteps })),
   })
   const { importText } = await createFileApi()

@@ -7,7 +7,7 @@ import { describe, expect, it } from 'vitest'
 import { builtInExercises } from '@/mobile/catalog'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { parseRoutineFile } from '@/mobile/domain/routine-file/parse-routine-file'
-import { createCustom } from '@/test/support/files'
+import { createCustomExerciseFixture } from '@/test/support/files'
 
 const EXAMPLE = /```json\n(.*?)```/s.exec(readFileSync('docs/file-formats.md', 'utf8'))![1]
 
@@ -95,7 +95,7 @@ describe('a file from another writer or editor', () => {
 
 describe('collisions', () => {
   it('gives an exercise whose id exists a new id, which its step follows', () => {
-    const { routine, customExercises } = parseOrThrow(EXAMPLE, [createCustom('stair-1')])
+    const { routine, customExercises } = parseOrThrow(EXAMPLE, [createCustomExerciseFixture('stair-1')])
     expect([customExercises[0].id, routine.steps[2].exerciseId]).toEqual(['new-1', 'new-1'])
   })
 
@@ -120,7 +120,7 @@ describe('collisions', () => {
     ['💪'.repeat(60), ['💪'.repeat(60)], `${'💪'.repeat(56)} (2)`],
     ['Squat', [], 'Squat'],
   ])('imports the name %s beside the custom names %j as %s', (name, storedNames, expectedName) => {
-    const storedExercises = storedNames.map(storedName => createCustom(storedName))
+    const storedExercises = storedNames.map(storedName => createCustomExerciseFixture(storedName))
     const { customExercises } = parseOrThrow(editExample({ 'customExercises[0].name': name }), storedExercises)
     expect(customExercises[0].name).toBe(expectedName)
   })
@@ -128,7 +128,7 @@ describe('collisions', () => {
 
 describe('rejections', () => {
   const createStepList = (count: number) => range(count).map(order => ({ ...exampleRoutine.steps[0], order }))
-  const createExerciseList = (count: number) => range(count).map(index => createCustom(`stair-${index}`))
+  const createExerciseList = (count: number) => range(count).map(index => createCustomExerciseFixture(`stair-${index}`))
   const deepArray = '['.repeat(100_000) + ']'.repeat(100_000)
 
   it.each([

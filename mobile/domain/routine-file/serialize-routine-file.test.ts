@@ -5,10 +5,14 @@ import { createExerciseMap } from '@/mobile/domain/exercise'
 import { parseRoutineFile } from '@/mobile/domain/routine-file/parse-routine-file'
 import { getRoutineFileName, serializeRoutineFile } from '@/mobile/domain/routine-file/serialize-routine-file'
 import { createExercise, createRoutine, createSteps } from '@/test/support/factories'
-import { createCustom } from '@/test/support/files'
+import { createCustomExerciseFixture } from '@/test/support/files'
 import { createLegSettings, createPool, generateOrThrow } from '@/test/support/generator'
 
-const exercises = createExerciseMap([createExercise({ id: 'squat' }), createCustom('used'), createCustom('unused')])
+const exercises = createExerciseMap([
+  createExercise({ id: 'squat' }),
+  createCustomExerciseFixture('used'),
+  createCustomExerciseFixture('unused'),
+])
 
 function exportSteps(...entries: [string | null, number][]) {
   const file = serializeRoutineFile(createRoutine({ steps: createSteps(...entries) }), exercises)
@@ -17,7 +21,9 @@ function exportSteps(...entries: [string | null, number][]) {
 
 describe('serializeRoutineFile', () => {
   it('includes only the custom exercises that the routine uses, once each', () => {
-    expect(exportSteps(['squat', 40], ['used', 40], ['used', 40]).customExercises).toEqual([createCustom('used')])
+    expect(exportSteps(['squat', 40], ['used', 40], ['used', 40]).customExercises).toEqual([
+      createCustomExerciseFixture('used'),
+    ])
   })
 
   it('omits a removed step and the rest after it', () => {
@@ -30,7 +36,7 @@ describe('serializeRoutineFile', () => {
   })
 
   it('fails instead of writing a file that is too large to import', () => {
-    const largeExercises = createExerciseMap([createCustom('squat', { cues: 'a'.repeat(3_000_000) })])
+    const largeExercises = createExerciseMap([createCustomExerciseFixture('squat', { cues: 'a'.repeat(3_000_000) })])
     expect(serializeRoutineFile(createRoutine(), largeExercises)).toEqual({ ok: false, reason: 'too_large' })
   })
 

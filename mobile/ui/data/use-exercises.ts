@@ -28,9 +28,14 @@ export function useCandidateExercises(): Exercise[] {
   return useMemo(() => exercises.filter(exercise => !excludedIds.has(exercise.id)), [exercises, excludedIds])
 }
 
-export function useSetExcluded(): (
-  input: { exerciseId: string; isExcluded: boolean },
-  options?: { onSuccess: () => void },
-) => void {
-  return useMutation(useTRPC().exercises.setExcluded.mutationOptions({ onSuccess: useInvalidate('exercises') })).mutate
+/** The function resolves with whether the change was stored. A failure shows a toast. */
+export function useSetExcluded(): (input: { exerciseId: string; isExcluded: boolean }) => Promise<boolean> {
+  const { mutateAsync } = useMutation(
+    useTRPC().exercises.setExcluded.mutationOptions({ onSuccess: useInvalidate('exercises') }),
+  )
+  return input =>
+    mutateAsync(input).then(
+      () => true,
+      () => false,
+    )
 }

@@ -21,6 +21,7 @@ import { ExerciseFacts } from '@/mobile/ui/exercises/exercise-facts'
 import { DeleteExerciseDialog } from '@/mobile/ui/my-exercises/delete-exercise-dialog'
 import { EXERCISE_TYPE_LABELS } from '@/mobile/ui/my-exercises/exercise-type-labels'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
+import { REMOVED_EXERCISE_LABEL } from '@/mobile/ui/text/labels'
 import { ExerciseDownloadCard } from '@/mobile/ui/video/download-cards'
 import { ExerciseDemo } from '@/mobile/ui/video/exercise-demo'
 
@@ -48,7 +49,11 @@ export function ExerciseDetailScreen({ navigation, route }: ScreenProps<'Exercis
       {exercise ? (
         <ExerciseDetail exercise={exercise} onDelete={() => setExerciseToDelete(exercise)} />
       ) : (
-        <EmptyState icon={Trash2} title="Removed exercise" message="This exercise was deleted from My Exercises." />
+        <EmptyState
+          icon={Trash2}
+          title={REMOVED_EXERCISE_LABEL}
+          message="This exercise was deleted from My Exercises."
+        />
       )}
       {exerciseToDelete && (
         <DeleteExerciseDialog
@@ -89,7 +94,7 @@ function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: 
             label={isExcluded ? 'Include again' : 'Exclude from workouts'}
             description={isExcluded ? 'It is left out of new workouts.' : 'Leave it out of new workouts.'}
             icon={isExcluded ? Undo2 : Ban}
-            onPress={() => setExcluded({ exerciseId: exercise.id, isExcluded: !isExcluded })}
+            onPress={() => void setExcluded({ exerciseId: exercise.id, isExcluded: !isExcluded })}
           />
           {exercise.isCustom && <ActionRow label="Delete exercise" icon={Trash2} tone="danger" onPress={onDelete} />}
         </RowCard>

@@ -1,10 +1,12 @@
 import History from 'lucide-react-native/icons/history'
 import Settings from 'lucide-react-native/icons/settings'
 import { type ReactNode, useCallback, useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { planRoutine } from '@/mobile/domain/generator/plan-routine'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 import type { Routine } from '@/mobile/domain/routine'
+import { theme } from '@/mobile/theme/theme'
 import { useCandidateExercises } from '@/mobile/ui/data/use-exercises'
 import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
 import { TabHeader } from '@/mobile/ui/ds/layout/headers'
@@ -33,8 +35,10 @@ export function GenerateScreen(): ReactNode {
   return (
     <TabScreen>
       <TabHeader title="New workout" subtitle="Different every time">
-        {lastDraft && <IconButton label="Open last workout" icon={History} onPress={() => openPreview(lastDraft)} />}
-        <IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />
+        <View style={styles.actions}>
+          {lastDraft && <IconButton label="Open last workout" icon={History} onPress={() => openPreview(lastDraft)} />}
+          <IconButton label="Settings" icon={Settings} onPress={() => navigation.navigate('Settings')} />
+        </View>
       </TabHeader>
       <ScrollContent>
         <GeneratorForm plan={plan} settings={settings} onChange={updateSettings} />
@@ -44,3 +48,8 @@ export function GenerateScreen(): ReactNode {
     </TabScreen>
   )
 }
+
+const styles = StyleSheet.create({
+  // The last icon, not its touch target, lines up with the screen margin.
+  actions: { flexDirection: 'row', marginRight: -theme.spacing.md },
+})

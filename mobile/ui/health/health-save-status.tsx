@@ -16,12 +16,12 @@ type HealthSaveStatusProps = {
   /** Already stored. */
   session: Session
   /** Starts the write without a tap, and requests the permission if it is undetermined. */
-  shouldSaveOnMount: boolean
+  shouldAutoSave: boolean
 }
 
-export function HealthSaveStatus({ session, shouldSaveOnMount }: HealthSaveStatusProps): ReactNode {
+export function HealthSaveStatus({ session, shouldAutoSave }: HealthSaveStatusProps): ReactNode {
   const { storeName, permissionInstructions } = usePorts().health
-  const { state, save } = useHealthSave(session, shouldSaveOnMount)
+  const { state, save } = useHealthSave(session, shouldAutoSave)
   const openSettings = useOpenHealthSettings()
 
   const cards: Record<typeof state, HealthCardProps> = {

@@ -10,8 +10,7 @@ import { Card, Divider } from '@/mobile/ui/ds/surfaces/card'
 import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
 import { Caption, Heading } from '@/mobile/ui/ds/typography/text'
 import { ActivityGrid } from '@/mobile/ui/history/activity-grid'
-import { roundToMinutes } from '@/mobile/ui/text/dates'
-import { formatCount } from '@/mobile/ui/text/format'
+import { roundToMinutes, formatCount } from '@/mobile/ui/text/format'
 
 type ActivityCardProps = { sessions: readonly SessionActivity[]; today: Date }
 

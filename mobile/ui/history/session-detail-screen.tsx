@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { v4 as createId } from 'uuid'
 
 import { createRoutineFromSession } from '@/mobile/domain/history/session-routine'
-import { getStepDurationSec, isWorkStep } from '@/mobile/domain/routine'
+import { findStepExercise, getStepDurationSec, isWorkStep } from '@/mobile/domain/routine'
 import type { Session } from '@/mobile/domain/session'
 import { useTRPC } from '@/mobile/ui/data/api'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
@@ -49,10 +49,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
         data={session.steps.filter(isWorkStep)}
         keyExtractor={step => String(step.order)}
         renderItem={({ item: step }) => (
-          <SessionStepRow
-            exercise={step.exerciseId === null ? undefined : exercises.get(step.exerciseId)}
-            durationSec={getStepDurationSec(step)}
-          />
+          <SessionStepRow exercise={findStepExercise(step, exercises)} durationSec={getStepDurationSec(step)} />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={<SessionOverview session={session} />}

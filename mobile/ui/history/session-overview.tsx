@@ -6,15 +6,13 @@ import { StyleSheet, View } from 'react-native'
 
 import type { Session } from '@/mobile/domain/session'
 import { theme } from '@/mobile/theme/theme'
-import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
+import { SessionStats } from '@/mobile/ui/components/session-stats'
 import { ScreenHeader } from '@/mobile/ui/ds/layout/headers'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
-import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
 import { BodyStrong, Label } from '@/mobile/ui/ds/typography/text'
 import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
 import { SaveSessionButton } from '@/mobile/ui/history/save-session-button'
 import { formatDate, formatTime } from '@/mobile/ui/text/dates'
-import { formatClock } from '@/mobile/ui/text/format'
 
 function Metric({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactNode {
   return (
@@ -38,14 +36,7 @@ export function SessionOverview({ session }: { session: Session }): ReactNode {
         <Label tone={session.isFinished ? 'success' : 'secondary'}>
           {session.isFinished ? 'Finished' : 'Ended early'}
         </Label>
-        <StatRow
-          stats={[
-            { label: 'Time', value: formatClock(session.activeSec), tone: 'accent' },
-            { label: 'Completed', value: String(session.completedSteps) },
-            { label: 'Skipped', value: String(session.skippedSteps) },
-          ]}
-        />
-        <RoutineTimeline steps={session.steps} height={24} />
+        <SessionStats session={session} />
         {(avgHr !== null || kcal !== null) && (
           <View style={styles.metrics}>
             {avgHr !== null && <Metric icon={HeartPulse} text={`${Math.round(avgHr)} bpm average`} />}
@@ -53,7 +44,7 @@ export function SessionOverview({ session }: { session: Session }): ReactNode {
           </View>
         )}
       </Card>
-      <HealthSaveStatus session={session} shouldSaveOnMount={false} />
+      <HealthSaveStatus session={session} shouldAutoSave={false} />
       <View style={styles.listHeader}>
         <Label role="heading">Exercises</Label>
         <SaveSessionButton session={session} />

@@ -8,16 +8,17 @@ import { rowStyles, RowText } from '@/mobile/ui/ds/surfaces/list-row'
 import { Numeral } from '@/mobile/ui/ds/typography/text'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
 import { formatClock } from '@/mobile/ui/text/format'
+import { REMOVED_EXERCISE_LABEL } from '@/mobile/ui/text/labels'
 
 /** `exercise` is undefined when the custom exercise was deleted after the session. */
-export function SessionStepRow(props: { exercise: Exercise | undefined; durationSec: number }): ReactNode {
+export function SessionStepRow(props: { exercise: Exercise | null; durationSec: number }): ReactNode {
   const { exercise, durationSec } = props
   const navigation = useStackNavigation()
 
   if (!exercise) {
     return (
       <View style={[rowStyles.row, styles.removed]}>
-        <RowText label="Removed exercise" tone="secondary" />
+        <RowText label={REMOVED_EXERCISE_LABEL} tone="secondary" />
         <Numeral tone="secondary">{formatClock(durationSec)}</Numeral>
       </View>
     )

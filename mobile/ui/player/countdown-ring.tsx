@@ -56,7 +56,11 @@ export function CountdownRing({ store, size, tone, isPaused }: CountdownRingProp
       </View>
       <CountdownDigits store={store} ringSize={size} />
       {isPaused && (
-        <Label tone="accent" allowFontScaling={false} style={[styles.pausedLabel, { bottom: size * 0.11 }]}>
+        <Label
+          tone="accent"
+          allowFontScaling={false}
+          style={[styles.pausedLabel, { bottom: size * 0.12, fontSize: size * 0.07 }]}
+        >
           Paused
         </Label>
       )}

@@ -17,7 +17,7 @@ import { CountdownRing } from '@/mobile/ui/player/countdown-ring'
 import type { StepPresentation } from '@/mobile/ui/player/step-presentation'
 import type { Playback } from '@/mobile/ui/player/use-playback'
 
-const POSTER_SIZE = 52
+const POSTER_SIZE = 54
 
 type PlayerControlsProps = { playback: Playback; step: StepPresentation; isPaused: boolean }
 
@@ -67,7 +67,7 @@ function NextUpCard({ step: { followingExercise, isWork } }: { step: StepPresent
       )}
       <View style={layoutStyles.fill}>
         <Label maxFontSizeMultiplier={1.3}>{isWork ? 'Next' : 'Then'}</Label>
-        <BodyStrong numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <BodyStrong numberOfLines={2} maxFontSizeMultiplier={1.3} style={styles.nextName}>
           {followingExercise ? followingExercise.name : 'Finish'}
         </BodyStrong>
       </View>
@@ -88,6 +88,7 @@ const styles = StyleSheet.create({
     borderRadius: theme.radius.card,
     backgroundColor: theme.colors.card,
   },
+  nextName: { fontSize: 15, lineHeight: 18 },
   finishIcon: { width: POSTER_SIZE, height: POSTER_SIZE, alignItems: 'center', justifyContent: 'center' },
   toggleButton: { width: '25%', alignItems: 'center', justifyContent: 'center', borderRadius: theme.radius.card },
 })

@@ -12,7 +12,7 @@ import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
 import { PlayerControls } from '@/mobile/ui/player/player-controls'
 import { PlayerHeader } from '@/mobile/ui/player/player-header'
 import { StepCaption } from '@/mobile/ui/player/step-caption'
-import { presentStep } from '@/mobile/ui/player/step-presentation'
+import { createStepPresentation } from '@/mobile/ui/player/step-presentation'
 import { SwitchSidesBanner } from '@/mobile/ui/player/switch-sides-banner'
 import { useAnnouncement } from '@/mobile/ui/player/use-announcement'
 import { useBackgroundPause } from '@/mobile/ui/player/use-background-pause'
@@ -35,7 +35,7 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   const status = useStore(store, state => state.status)
   const stepIndex = useStore(store, state => state.position.stepIndex)
   const isSecondSide = useStore(store, isOnSecondSide)
-  const step = presentStep(activeWorkout.workout, stepIndex, isSecondSide)
+  const step = createStepPresentation(activeWorkout.workout, stepIndex, isSecondSide)
   const exitConfirmation = useExitConfirmation(playback, status)
   const endWorkout = useEndWorkout()
 

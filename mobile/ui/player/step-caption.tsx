@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { splitCues } from '@/mobile/domain/exercise'
@@ -9,7 +9,8 @@ import type { StepPresentation } from '@/mobile/ui/player/step-presentation'
 import type { PlaybackStore } from '@/mobile/ui/player/use-playback'
 
 const CUE_INTERVAL_MS = 8000
-const LONG_NAME_LENGTH = 20
+/** The average width of a capital at the full title size, in points. */
+const CHARACTER_WIDTH = 15.5
 
 /** The step label, the exercise name and one form cue. Before a work step, that is the first cue: the set-up. */
 export function StepCaption({ store, step }: { store: PlaybackStore; step: StepPresentation }): ReactNode {
@@ -18,13 +19,15 @@ export function StepCaption({ store, step }: { store: PlaybackStore; step: StepP
   const intervalCount = useStore(store, state =>
     isWork ? Math.floor(state.position.stepElapsedMs / CUE_INTERVAL_MS) : 0,
   )
+  const { width, fontScale } = useWindowDimensions()
+  const isLongName = exercise.name.length * CHARACTER_WIDTH * fontScale > width - 2 * theme.spacing.xl
   return (
     <View>
       <Label isCentered tone={tone} maxFontSizeMultiplier={1.3} style={styles.label}>
         {label}
       </Label>
       <View style={styles.nameBox}>
-        <Title isCentered numberOfLines={3} style={exercise.name.length > LONG_NAME_LENGTH && styles.longName}>
+        <Title isCentered numberOfLines={3} style={isLongName && styles.longName}>
           {exercise.name}
         </Title>
       </View>

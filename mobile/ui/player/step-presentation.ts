@@ -26,7 +26,7 @@ function getWorkLabel(step: WorkoutStep, exercise: Exercise, mode: Workout['mode
     .join(' · ')
 }
 
-export function presentStep(workout: Workout, stepIndex: number, isSecondSide: boolean): StepPresentation {
+export function createStepPresentation(workout: Workout, stepIndex: number, isSecondSide: boolean): StepPresentation {
   const context = getStepContext(workout.steps, stepIndex)
   const { exercise, workStep } = context
   const step = workout.steps[stepIndex]

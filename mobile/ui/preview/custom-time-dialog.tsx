@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useController, useForm } from 'react-hook-form'
 import { z } from 'zod'
 
-import { CUSTOM_DURATION_RANGE, customDurationSchema, type Exercise } from '@/mobile/domain/exercise'
+import { customDurationInputSchema, type Exercise } from '@/mobile/domain/exercise'
 import type { Step } from '@/mobile/domain/routine'
 import { OutlineButton, PrimaryButton, TextButton } from '@/mobile/ui/ds/buttons/buttons'
 import { SwitchRow } from '@/mobile/ui/ds/controls/switch-row'
@@ -11,17 +11,7 @@ import { TextField } from '@/mobile/ui/ds/inputs/text-field'
 import { Dialog } from '@/mobile/ui/ds/modals/dialog'
 import { formatClock } from '@/mobile/ui/text/format'
 
-const RANGE_MESSAGE = `Enter a whole number of seconds from ${CUSTOM_DURATION_RANGE.min} to ${CUSTOM_DURATION_RANGE.max}.`
-
-const formSchema = z.object({
-  seconds: z
-    .string()
-    .trim()
-    .regex(/^\d+$/, RANGE_MESSAGE)
-    .transform(Number)
-    .refine(seconds => customDurationSchema.safeParse(seconds).success, RANGE_MESSAGE),
-  isEveryRound: z.boolean(),
-})
+const formSchema = z.object({ seconds: customDurationInputSchema, isEveryRound: z.boolean() })
 
 type CustomTimeDialogProps = {
   step: Step
@@ -53,7 +43,7 @@ export function CustomTimeDialog({
     <Dialog title="Custom time" message={exercise.name} onClose={onClose}>
       <TextField
         label="Seconds"
-        value={seconds.field.value}
+        value={String(seconds.field.value)}
         onChangeText={seconds.field.onChange}
         error={seconds.fieldState.error?.message}
         inputMode="numeric"

@@ -1,5 +1,5 @@
 import type { Exercise, ExerciseMap } from '@/mobile/domain/exercise'
-import { getPlayableSteps, getStepDurationSec, isWorkStep, type Step } from '@/mobile/domain/routine'
+import { findStepExercise, getPlayableSteps, getStepDurationSec, isWorkStep, type Step } from '@/mobile/domain/routine'
 
 export type StepRowData = {
   type: 'step'
@@ -31,7 +31,7 @@ export function createPreviewRows(steps: readonly Step[], exercises: ExerciseMap
   let playableCount = 0
   for (const [index, step] of workSteps.entries()) {
     const label = getSectionLabel(step, roundCount)
-    const exercise = (step.exerciseId !== null && exercises.get(step.exerciseId)) || null
+    const exercise = findStepExercise(step, exercises)
     const nextStep = steps[step.order + 1]
     const hasRestAfter = nextStep !== undefined && !isWorkStep(nextStep) && playableSteps.has(nextStep)
     const isFirstInSection = label !== labels[index - 1]

@@ -16,7 +16,7 @@ import { StepEditor } from '@/mobile/ui/preview/step-editor'
 import { StepList } from '@/mobile/ui/preview/step-list'
 import { useRoutineEditor } from '@/mobile/ui/preview/use-routine-editor'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
-import { useWatchRoutine } from '@/mobile/ui/watch/use-watch-routine'
+import { clearWatchRoutine, useWatchRoutine } from '@/mobile/ui/watch/use-watch-routine'
 
 export function PreviewScreen({ route, navigation }: ScreenProps<'Preview'>): ReactNode {
   const { routine } = route.params
@@ -32,6 +32,11 @@ function RoutinePreview({ initialRoutine, onBack }: { initialRoutine: Routine; o
   const [selectedRow, setSelectedRow] = useState<StepRowData | null>(null)
   const [isConfirmingRegenerate, setIsConfirmingRegenerate] = useState(false)
   useWatchRoutine(routine)
+
+  function confirmLeave(): void {
+    clearWatchRoutine(routine.id)
+    leaveConfirmation.confirmLeave()
+  }
 
   function confirmRegenerate(): void {
     setIsConfirmingRegenerate(false)
@@ -70,7 +75,7 @@ function RoutinePreview({ initialRoutine, onBack }: { initialRoutine: Routine; o
         />
       )}
       {leaveConfirmation.isAsking && (
-        <DiscardEditsDialog onConfirm={leaveConfirmation.confirmLeave} onCancel={leaveConfirmation.cancelLeave} />
+        <DiscardEditsDialog onConfirm={confirmLeave} onCancel={leaveConfirmation.cancelLeave} />
       )}
       {isConfirmingRegenerate && (
         <DiscardEditsDialog onConfirm={confirmRegenerate} onCancel={() => setIsConfirmingRegenerate(false)} />

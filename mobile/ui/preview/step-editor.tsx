@@ -20,8 +20,8 @@ import { CustomTimeDialog } from '@/mobile/ui/preview/custom-time-dialog'
 import { DemoSheet } from '@/mobile/ui/preview/demo-sheet'
 import type { StepRowData } from '@/mobile/ui/preview/preview-rows'
 import { ReplacementPicker } from '@/mobile/ui/preview/replacement-picker'
-import { REMOVED_EXERCISE_LABEL } from '@/mobile/ui/preview/step-row'
 import { formatClock } from '@/mobile/ui/text/format'
+import { REMOVED_EXERCISE_LABEL } from '@/mobile/ui/text/labels'
 
 type StepEditorProps = {
   routine: Routine
@@ -57,8 +57,9 @@ export function StepEditor({ routine, row, recentRoutineExerciseIds, onChange, o
   }
 
   function excludeExercise({ id, name }: Exercise): void {
-    setExcluded({ exerciseId: id, isExcluded: true })
-    showSuccessToast(`${name} won’t be in new workouts.`)
+    void setExcluded({ exerciseId: id, isExcluded: true }).then(isStored => {
+      if (isStored) showSuccessToast(`${name} won’t be in new workouts.`)
+    })
     rerollStep()
   }
 

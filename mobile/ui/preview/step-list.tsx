@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { memo, type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { listExerciseIds, type Routine } from '@/mobile/domain/routine'
+import { listStepExercises, type Routine } from '@/mobile/domain/routine'
 import { theme } from '@/mobile/theme/theme'
 import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
 import { layoutStyles } from '@/mobile/ui/ds/layout/screen'
@@ -17,7 +17,7 @@ type StepListProps = { routine: Routine; onStepPress: (row: StepRowData) => void
 export const StepList = memo(function StepList({ routine, onStepPress }: StepListProps): ReactNode {
   const exerciseMap = useExerciseMap()
   const rows = useMemo(() => createPreviewRows(routine.steps, exerciseMap), [routine.steps, exerciseMap])
-  const exercises = listExerciseIds(routine.steps).flatMap(exerciseId => exerciseMap.get(exerciseId) ?? [])
+  const exercises = listStepExercises(routine.steps, exerciseMap)
 
   return (
     <FlashList

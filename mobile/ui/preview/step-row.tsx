@@ -12,9 +12,8 @@ import { RowText } from '@/mobile/ui/ds/surfaces/list-row'
 import { Label, Numeral } from '@/mobile/ui/ds/typography/text'
 import type { StepRowData } from '@/mobile/ui/preview/preview-rows'
 import { formatClock, formatSpokenDuration } from '@/mobile/ui/text/format'
-import { describeExercise } from '@/mobile/ui/text/labels'
+import { describeExercise, REMOVED_EXERCISE_LABEL } from '@/mobile/ui/text/labels'
 
-export const REMOVED_EXERCISE_LABEL = 'Removed exercise'
 const POSTER_SIZE = 60
 
 type StepRowProps = { row: StepRowData; onPress: (row: StepRowData) => void }

@@ -10,8 +10,8 @@ import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
 import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
 import { RowText } from '@/mobile/ui/ds/surfaces/list-row'
 import { Label, Numeral } from '@/mobile/ui/ds/typography/text'
-import { formatDate, roundToMinutes } from '@/mobile/ui/text/dates'
-import { formatCount } from '@/mobile/ui/text/format'
+import { formatDate } from '@/mobile/ui/text/dates'
+import { roundToMinutes, formatCount } from '@/mobile/ui/text/format'
 import { getRoutineTitle } from '@/mobile/ui/text/labels'
 
 type RoutineCardProps = { routine: Routine; exercises: ExerciseMap; onOpen: () => void; onShowMenu: () => void }

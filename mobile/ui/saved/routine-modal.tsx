@@ -13,6 +13,7 @@ import { ActionRow } from '@/mobile/ui/ds/surfaces/list-row'
 import { ROUTINE_ACTIONS, type RoutineAction } from '@/mobile/ui/saved/routine-actions'
 import { formatDate } from '@/mobile/ui/text/dates'
 import { getRoutineTitle } from '@/mobile/ui/text/labels'
+import { clearWatchRoutine } from '@/mobile/ui/watch/use-watch-routine'
 
 export type RoutineModalState = { kind: 'menu' | 'rename' | 'delete'; routine: Routine }
 
@@ -21,7 +22,11 @@ type RoutineModalProps = RoutineModalState & { onAction: (action: RoutineAction)
 /** The menu of a saved routine, or the dialog of one of its actions. */
 export function RoutineModal({ kind, routine, onAction, onClose }: RoutineModalProps): ReactNode {
   const trpc = useTRPC()
-  const onSuccess = useInvalidate('routines')
+  const invalidateRoutines = useInvalidate('routines')
+  const onSuccess = (): Promise<unknown> => {
+    clearWatchRoutine(routine.id)
+    return invalidateRoutines()
+  }
   const renaming = useMutation(trpc.routines.rename.mutationOptions({ meta: INLINE_ERROR_META, onSuccess }))
   const deletion = useMutation(trpc.routines.delete.mutationOptions({ onSuccess }))
   const title = getRoutineTitle(routine)

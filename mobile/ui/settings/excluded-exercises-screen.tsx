@@ -23,10 +23,9 @@ export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExe
   const setExcluded = useSetExcluded()
 
   function includeExercise({ id, name }: Exercise): void {
-    setExcluded(
-      { exerciseId: id, isExcluded: false },
-      { onSuccess: () => showSuccessToast(`${name} is included again`) },
-    )
+    void setExcluded({ exerciseId: id, isExcluded: false }).then(isStored => {
+      if (isStored) showSuccessToast(`${name} is included again`)
+    })
   }
 
   return (

@@ -3,6 +3,7 @@ import { type StretchSession, stretchSessions } from '@/mobile/catalog/stretch-s
 import { createExerciseMap, type Exercise, type StretchCategory } from '@/mobile/domain/exercise'
 import { createFixedSteps } from '@/mobile/domain/fixed-routine'
 import { sumStepDurations } from '@/mobile/domain/routine'
+import { roundToMinutes } from '@/mobile/ui/text/format'
 
 /** A stretch session with its stretches resolved. Its length includes the position changes. */
 export type StretchPlan = StretchSession & { stretches: Exercise[]; totalSec: number; minutes: number }
@@ -18,7 +19,7 @@ export function getBuiltInStretch(id: string): Exercise {
 function createStretchPlan(session: StretchSession): StretchPlan {
   const stretches = session.exerciseIds.map(getBuiltInStretch)
   const totalSec = sumStepDurations(createFixedSteps(stretches))
-  return { ...session, stretches, totalSec, minutes: Math.round(totalSec / 60) }
+  return { ...session, stretches, totalSec, minutes: roundToMinutes(totalSec) }
 }
 
 export function getStretchPlan(stretchSessionId: string): StretchPlan {

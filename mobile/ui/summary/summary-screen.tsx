@@ -1,18 +1,18 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { type ReactNode, useEffect } from 'react'
 
-import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
+import { SessionStats } from '@/mobile/ui/components/session-stats'
+import { useLeaveConfirmation } from '@/mobile/ui/components/use-leave-confirmation'
 import { useInvalidate, useTRPC } from '@/mobile/ui/data/api'
 import { INLINE_ERROR_META } from '@/mobile/ui/data/query-client'
 import { PrimaryButton, TextButton } from '@/mobile/ui/ds/buttons/buttons'
 import { Notice } from '@/mobile/ui/ds/feedback/notice'
 import { Footer, layoutStyles, Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
+import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
-import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
 import { HealthSaveStatus } from '@/mobile/ui/health/health-save-status'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 import { SummaryHero } from '@/mobile/ui/summary/summary-hero'
-import { formatClock } from '@/mobile/ui/text/format'
 import { WatchStats } from '@/mobile/ui/watch/watch-stats'
 
 /** Stores the session, and only then hands it to the health store. */
@@ -31,20 +31,14 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
     trpc.history.get.queryOptions({ sessionId: endedSession.id }, { enabled: isSuccess }),
   ).data
   const session = storedSession ?? endedSession
+  const leaveConfirmation = useLeaveConfirmation(isError)
 
   return (
     <Screen>
       <ScrollContent>
         <SummaryHero session={session} />
         <Card>
-          <StatRow
-            stats={[
-              { label: 'Time', value: formatClock(session.activeSec), tone: 'accent' },
-              { label: 'Completed', value: String(session.completedSteps) },
-              { label: 'Skipped', value: String(session.skippedSteps) },
-            ]}
-          />
-          <RoutineTimeline steps={session.steps} height={26} />
+          <SessionStats session={session} />
         </Card>
         <WatchStats session={session} />
         {isError && (
@@ -55,11 +49,21 @@ export function SummaryScreen({ route, navigation }: ScreenProps<'Summary'>): Re
             <TextButton label="Try again" onPress={() => storeSession(endedSession)} />
           </Notice>
         )}
-        {storedSession && <HealthSaveStatus session={storedSession} shouldSaveOnMount />}
+        {storedSession && <HealthSaveStatus session={storedSession} shouldAutoSave />}
       </ScrollContent>
       <Footer>
         <PrimaryButton label="Done" onPress={() => navigation.goBack()} style={layoutStyles.fill} />
       </Footer>
+      {leaveConfirmation.isAsking && (
+        <ConfirmDialog
+          title="Leave without saving?"
+          message="This workout is not in your history yet."
+          confirmLabel="Leave"
+          cancelLabel="Stay"
+          onConfirm={leaveConfirmation.confirmLeave}
+          onCancel={leaveConfirmation.cancelLeave}
+        />
+      )}
     </Screen>
   )
 }

@@ -19,8 +19,3 @@ export function formatRelativeDate(timestamp: string, today: Date): string {
 export function formatTime(timestamp: string): string {
   return new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
 }
-
-/** Rounds to whole minutes. Any time above 0 is at least 1, so that it never reads as nothing. */
-export function roundToMinutes(totalSec: number): number {
-  return totalSec === 0 ? 0 : Math.max(1, Math.round(totalSec / 60))
-}

@@ -16,3 +16,8 @@ export function formatSpokenDuration(totalSec: number): string {
   if (seconds === 0) return formatCount(minutes, 'minute')
   return `${formatCount(minutes, 'minute')} ${formatCount(seconds, 'second')}`
 }
+
+/** Rounds to whole minutes. Any time above 0 is at least 1, so that it never reads as nothing. */
+export function roundToMinutes(totalSec: number): number {
+  return totalSec === 0 ? 0 : Math.max(1, Math.round(totalSec / 60))
+}

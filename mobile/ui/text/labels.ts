@@ -37,6 +37,8 @@ export const TIMER_STYLE_LABELS: Record<TimerStyle, string> = {
 
 export const STRETCH_STYLE_LABELS = { hold: 'Hold', move: 'Move' } as const
 
+export const REMOVED_EXERCISE_LABEL = 'Removed exercise'
+
 export function isFullBody(focusAreas: readonly FocusArea[]): boolean {
   return FOCUS_AREAS.every(area => focusAreas.includes(area))
 }

@@ -18,6 +18,11 @@ export function useWatchRoutine(routine: Routine): void {
   useEffect(() => useOpenedRoutine.setState({ routine }), [routine])
 }
 
+/** Returns the watch to the last draft when it holds a copy of `routineId`, which is out of date. */
+export function clearWatchRoutine(routineId: string): void {
+  if (useOpenedRoutine.getState().routine?.id === routineId) useOpenedRoutine.setState({ routine: null })
+}
+
 /** Sends the current routine again whenever it, its exercises or the settings change. At launch it is the last draft. */
 export function useWatchRoutineSync(): void {
   const { watch } = usePorts()

@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test'
 
-export function getSimulatorPanel(page: Page): Locator {
+function getSimulatorPanel(page: Page): Locator {
   return page.getByRole('dialog', { name: 'Device simulator' })
 }
 
@@ -9,7 +9,7 @@ export async function openSimulator(page: Page): Promise<Locator> {
   return getSimulatorPanel(page)
 }
 
-export async function closeSimulator(page: Page): Promise<void> {
+async function closeSimulator(page: Page): Promise<void> {
   await getSimulatorPanel(page).getByRole('button', { name: 'Close', exact: true }).click()
   await expect(getSimulatorPanel(page)).toBeHidden()
 }

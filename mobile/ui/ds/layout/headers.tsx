@@ -6,6 +6,8 @@ import { theme } from '@/mobile/theme/theme'
 import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
 import { Label, Title } from '@/mobile/ui/ds/typography/text'
 
+const LONG_TITLE_LENGTH = 28
+
 type HeaderProps = PropsWithChildren<{ title: string; subtitle: string }>
 
 /** The title block of a screen. `children` are actions beside the title. It has no horizontal margin. */
@@ -15,7 +17,7 @@ export function ScreenHeader({ title, subtitle, children }: HeaderProps): ReactN
       <View style={styles.headerText}>
         <View style={styles.titleRow}>
           <View style={styles.accentBar} />
-          <Title style={styles.headerText}>{title}</Title>
+          <Title style={[styles.headerText, title.length > LONG_TITLE_LENGTH && styles.longTitle]}>{title}</Title>
         </View>
         <Label tone="accent">{subtitle}</Label>
       </View>
@@ -46,6 +48,7 @@ export function TopBar({ onBack, children }: PropsWithChildren<{ onBack: () => v
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center' },
   headerText: { flex: 1 },
+  longTitle: { fontSize: 26, lineHeight: 32 },
   titleRow: { flexDirection: 'row', gap: theme.spacing.sm },
   accentBar: { width: 4, marginVertical: theme.spacing.sm, borderRadius: 2, backgroundColor: theme.colors.accent },
   tabHeader: { paddingHorizontal: theme.spacing.xl, paddingTop: theme.spacing.md, paddingBottom: theme.spacing.md },

@@ -12,8 +12,10 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
     <View style={styles.row}>
       {stats.map(({ label, value, tone }) => (
         <View key={label} accessible role="group" aria-label={`${label} ${value}`} style={styles.stat}>
-          <Label>{label}</Label>
-          <LargeNumeral tone={tone}>{value}</LargeNumeral>
+          <Label maxFontSizeMultiplier={1.3}>{label}</Label>
+          <LargeNumeral tone={tone} style={styles.value}>
+            {value}
+          </LargeNumeral>
         </View>
       ))}
     </View>
@@ -23,4 +25,5 @@ export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: theme.spacing.md },
   stat: { flexGrow: 1 },
+  value: { paddingRight: theme.spacing.xs, fontSize: 31, lineHeight: 38 },
 })
