@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'dark',
   backgroundColor: BACKGROUND_COLOR,
   icon: './assets/branding/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),

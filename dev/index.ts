@@ -1,4 +1,5 @@
 import 'react-native-get-random-values'
+import '@/dev/browser.css'
 
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'

@@ -1,7 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListRef } from '@shopify/flash-list'
 import { memo, type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { theme } from '@/mobile/theme/theme'
 import { useExcludedIds } from '@/mobile/ui/data/use-exercises'
@@ -27,12 +28,11 @@ export const ExerciseGrid = memo(function ExerciseGrid({ exercises, criteria }: 
   }, [criteria])
 
   return (
-    <FlashList
+    <VirtualList
       ref={listRef}
       data={exercises}
       numColumns={fontScale > MAX_TWO_COLUMN_FONT_SCALE ? 1 : 2}
       keyExtractor={exercise => exercise.id}
-      maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}

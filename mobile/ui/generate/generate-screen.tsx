@@ -3,6 +3,7 @@ import Settings from 'lucide-react-native/icons/settings'
 import { type ReactNode, useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { useTabPreloading } from '@/mobile/ui/root/use-tab-preloading'
 import { planRoutine } from '@/mobile/domain/generator/plan-routine'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 import type { Routine } from '@/mobile/domain/routine'
@@ -27,6 +28,8 @@ export function GenerateScreen(): ReactNode {
     (changes: Partial<GeneratorSettings>) => setSettings(current => ({ ...current, ...changes })),
     [],
   )
+
+  useTabPreloading()
 
   function openPreview(routine: Routine | null): void {
     if (routine) navigation.navigate('Preview', { routine })

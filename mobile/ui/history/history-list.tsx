@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { getActivityStart } from '@/mobile/domain/history/activity'
 import { createSessionListItems } from '@/mobile/domain/history/session-list'
 import { theme } from '@/mobile/theme/theme'
@@ -38,7 +38,7 @@ export function HistoryList(): ReactNode {
         ) : (
           <QueryGate query={activityQuery}>
             {activity => (
-              <FlashList
+              <VirtualList
                 data={createSessionListItems(pages.flatMap(page => page.rows))}
                 keyExtractor={item => item.session.id}
                 getItemType={item => (item.isFirstOfDay ? 'dated' : 'undated')}
@@ -46,7 +46,6 @@ export function HistoryList(): ReactNode {
                 ListHeaderComponent={<ActivityCard sessions={activity} today={today} />}
                 ListHeaderComponentStyle={styles.header}
                 onEndReached={() => void sessionsQuery.fetchNextPage({ cancelRefetch: false })}
-                maintainVisibleContentPosition={{ disabled: true }}
                 contentContainerStyle={layoutStyles.listContent}
               />
             )}

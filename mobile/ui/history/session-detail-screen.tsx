@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list'
 import { useQuery } from '@tanstack/react-query'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 import type { ReactNode } from 'react'
 import { v4 as createId } from 'uuid'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { createRoutineFromSession } from '@/mobile/domain/history/session-routine'
 import { findStepExercise, getStepDurationSec, isWorkStep } from '@/mobile/domain/routine'
 import type { Session } from '@/mobile/domain/session'
@@ -45,7 +45,7 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
   const startWorkout = useStartWorkout()
   return (
     <>
-      <FlashList
+      <VirtualList
         data={session.steps.filter(isWorkStep)}
         keyExtractor={step => String(step.order)}
         renderItem={({ item: step }) => (
@@ -54,7 +54,6 @@ function SessionDetail({ session }: { session: Session }): ReactNode {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={<SessionOverview session={session} />}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={layoutStyles.listContent}
       />
       <Footer>

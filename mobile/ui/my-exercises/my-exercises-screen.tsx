@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list'
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
@@ -7,6 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2'
 import { memo, type ReactNode, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { theme } from '@/mobile/theme/theme'
 import { ExerciseRow } from '@/mobile/ui/components/exercise-row'
@@ -58,10 +58,9 @@ export function MyExercisesScreen(): ReactNode {
         </EmptyState>
       ) : (
         <>
-          <FlashList
+          <VirtualList
             data={customExercises}
             keyExtractor={exercise => exercise.id}
-            maintainVisibleContentPosition={{ disabled: true }}
             contentContainerStyle={layoutStyles.listContent}
             renderItem={({ item }) => <CustomExerciseCard exercise={item} onOpenModal={setOpenModal} />}
           />

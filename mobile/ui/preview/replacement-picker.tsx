@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list'
 import SearchX from 'lucide-react-native/icons/search-x'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { searchExercises } from '@/mobile/domain/exercise-search'
 import { theme } from '@/mobile/theme/theme'
@@ -36,12 +36,11 @@ export function ReplacementPicker({ replacements, onSelect, onClose }: Replaceme
           <OutlineButton label="Show all" onPress={() => setQuery('')} />
         </EmptyState>
       ) : (
-        <FlashList
+        <VirtualList
           data={matches}
           keyExtractor={exercise => exercise.id}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={layoutStyles.listContent}
           ItemSeparatorComponent={Divider}
           renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onSelect(item)} />}

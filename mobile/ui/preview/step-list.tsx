@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list'
 import { memo, type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { listStepExercises, type Routine } from '@/mobile/domain/routine'
 import { theme } from '@/mobile/theme/theme'
 import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
@@ -20,10 +20,9 @@ export const StepList = memo(function StepList({ routine, onStepPress }: StepLis
   const exercises = listStepExercises(routine.steps, exerciseMap)
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       getItemType={row => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={layoutStyles.listContent}
       ListHeaderComponent={<PreviewHeader routine={routine} />}
       ListFooterComponent={

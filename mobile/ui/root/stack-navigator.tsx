@@ -30,17 +30,25 @@ export function StackNavigator({ children }: PropsWithChildren): ReactNode {
     <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="Preview" component={PreviewScreen} />
-        <Stack.Screen name="Player" component={PlayerScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
-        <Stack.Screen name="Summary" component={SummaryScreen} options={{ gestureEnabled: false, animation: 'fade' }} />
-        <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
-        <Stack.Screen name="ExerciseForm" component={ExerciseFormScreen} />
-        <Stack.Screen name="StretchCategory" component={StretchCategoryScreen} />
-        <Stack.Screen name="StretchSession" component={StretchSessionScreen} />
-        <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="ExcludedExercises" component={ExcludedExercisesScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="Preview" getComponent={() => PreviewScreen} />
+        <Stack.Screen
+          name="Player"
+          getComponent={() => PlayerScreen}
+          options={{ gestureEnabled: false, animation: 'fade' }}
+        />
+        <Stack.Screen
+          name="Summary"
+          getComponent={() => SummaryScreen}
+          options={{ gestureEnabled: false, animation: 'fade' }}
+        />
+        <Stack.Screen name="ExerciseDetail" getComponent={() => ExerciseDetailScreen} />
+        <Stack.Screen name="ExerciseForm" getComponent={() => ExerciseFormScreen} />
+        <Stack.Screen name="StretchCategory" getComponent={() => StretchCategoryScreen} />
+        <Stack.Screen name="StretchSession" getComponent={() => StretchSessionScreen} />
+        <Stack.Screen name="SessionDetail" getComponent={() => SessionDetailScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="ExcludedExercises" getComponent={() => ExcludedExercisesScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       </Stack.Navigator>
       {children}
     </NavigationContainer>

@@ -1,3 +1,4 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import type { LucideIcon } from 'lucide-react-native'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import List from 'lucide-react-native/icons/list'
@@ -6,15 +7,16 @@ import SquarePlus from 'lucide-react-native/icons/square-plus'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactNode } from 'react'
 import { Platform, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { theme } from '@/mobile/theme/theme'
 import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
 import { ControlText, TONE_COLORS } from '@/mobile/ui/ds/typography/text'
 import type { TabRoutes } from '@/mobile/ui/root/routes'
 
+type Tab = { name: keyof TabRoutes; label: string; icon: LucideIcon }
+
 /** In the order of the navigator's screens. */
-const TABS: { name: keyof TabRoutes; label: string; icon: LucideIcon }[] = [
+const TABS: Tab[] = [
   { name: 'Generate', label: 'Generate', icon: Zap },
   { name: 'Exercises', label: 'Exercises', icon: List },
   { name: 'Stretch', label: 'Stretch', icon: PersonStanding },
@@ -25,34 +27,36 @@ const TABS: { name: keyof TabRoutes; label: string; icon: LucideIcon }[] = [
 /** iOS has no accessibility trait for a tab. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
 
-type TabBarProps = { selectedIndex: number; onSelect: (name: keyof TabRoutes) => void }
+type TabButtonProps = { tab: Tab; isSelected: boolean; onSelect: (name: keyof TabRoutes) => void }
 
 /** Tabs take their label's width, so that "My Exercises" is never truncated on a 320-point screen. */
-export function TabBar({ selectedIndex, onSelect }: TabBarProps): ReactNode {
-  const insets = useSafeAreaInsets()
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, label, icon: Icon }, index) => {
-        const tone = index === selectedIndex ? 'accent' : 'secondary'
-        return (
-          <Touchable
-            key={name}
-            role={TAB_ROLE}
-            label={label}
-            aria-selected={index === selectedIndex}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={label}
-            onPress={() => onSelect(name)}
-            style={styles.tab}
-          >
-            <Icon size={22} color={TONE_COLORS[tone]} />
-            <ControlText tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
-              {label}
-            </ControlText>
-          </Touchable>
-        )
-      })}
+      {TABS.map((tab, index) => (
+        <TabButton key={tab.name} tab={tab} isSelected={index === state.index} onSelect={navigation.navigate} />
+      ))}
     </View>
+  )
+}
+
+function TabButton({ tab: { name, label, icon: Icon }, isSelected, onSelect }: TabButtonProps): ReactNode {
+  const tone = isSelected ? 'accent' : 'secondary'
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      label={label}
+      aria-selected={isSelected}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <Icon size={22} color={TONE_COLORS[tone]} />
+      <ControlText tone={tone} maxFontSizeMultiplier={1.1} style={styles.label}>
+        {label}
+      </ControlText>
+    </Touchable>
   )
 }
 

@@ -13,17 +13,12 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator
-      screenOptions={{ headerShown: false }}
-      tabBar={({ state, navigation }) => (
-        <TabBar selectedIndex={state.index} onSelect={name => navigation.navigate(name)} />
-      )}
-    >
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tab.Screen name="Generate" component={GenerateScreen} />
-      <Tab.Screen name="Exercises" component={ExercisesScreen} />
-      <Tab.Screen name="Stretch" component={StretchScreen} />
-      <Tab.Screen name="Saved" component={SavedScreen} />
-      <Tab.Screen name="MyExercises" component={MyExercisesScreen} />
+      <Tab.Screen name="Exercises" getComponent={() => ExercisesScreen} />
+      <Tab.Screen name="Stretch" getComponent={() => StretchScreen} />
+      <Tab.Screen name="Saved" getComponent={() => SavedScreen} />
+      <Tab.Screen name="MyExercises" getComponent={() => MyExercisesScreen} />
     </Tab.Navigator>
   )
 }

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import { useInfiniteQuery } from '@tanstack/react-query'
 import Bookmark from 'lucide-react-native/icons/bookmark'
 import { memo, type ReactNode, useCallback, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { ExerciseMap } from '@/mobile/domain/exercise'
 import type { Routine } from '@/mobile/domain/routine'
 import { theme } from '@/mobile/theme/theme'
@@ -77,12 +77,11 @@ export function RoutineList(): ReactNode {
               />
             </EmptyState>
           ) : (
-            <FlashList
+            <VirtualList
               data={pages.flatMap(page => page.rows)}
               keyExtractor={routine => routine.id}
               renderItem={({ item }) => <RoutineRow routine={item} exercises={exercises} onAction={runAction} />}
               onEndReached={() => void query.fetchNextPage({ cancelRefetch: false })}
-              maintainVisibleContentPosition={{ disabled: true }}
               contentContainerStyle={layoutStyles.listContent}
             />
           )

@@ -1,5 +1,5 @@
 import Import from 'lucide-react-native/icons/import'
-import { type ReactNode, useState } from 'react'
+import { type ReactNode, useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
@@ -16,6 +16,7 @@ const SEGMENTS = ['Routines', 'History'] as const
 
 export function SavedScreen(): ReactNode {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Routines')
+  const shownSegment = useDeferredValue(segment)
   const fileImport = useFileImport()
 
   return (
@@ -32,7 +33,7 @@ export function SavedScreen(): ReactNode {
           onChange={setSegment}
         />
       </View>
-      {segment === 'Routines' ? <RoutineList /> : <HistoryList />}
+      {shownSegment === 'Routines' ? <RoutineList /> : <HistoryList />}
       <ImportResultDialog fileImport={fileImport} />
     </TabScreen>
   )

@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list'
 import Ban from 'lucide-react-native/icons/ban'
 import Undo2 from 'lucide-react-native/icons/undo-2'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { theme } from '@/mobile/theme/theme'
 import { ExerciseRow } from '@/mobile/ui/components/exercise-row'
@@ -43,10 +43,9 @@ export function ExcludedExercisesScreen({ navigation }: ScreenProps<'ExcludedExe
           <OutlineButton label="Browse exercises" onPress={() => navigation.popTo('Tabs', { screen: 'Exercises' })} />
         </EmptyState>
       ) : (
-        <FlashList
+        <VirtualList
           data={excludedExercises}
           keyExtractor={exercise => exercise.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ItemSeparatorComponent={Divider}
           contentContainerStyle={layoutStyles.listContent}
           renderItem={({ item: exercise }) => (

@@ -2,6 +2,8 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays'
 import { format } from 'date-fns/format'
 import { isSameYear } from 'date-fns/isSameYear'
 
+const TIME_FORMAT = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' })
+
 /** The local date, such as "Jan 10, 2027". */
 export function formatDate(timestamp: string): string {
   return format(timestamp, 'MMM d, yyyy')
@@ -17,5 +19,5 @@ export function formatRelativeDate(timestamp: string, today: Date): string {
 
 /** The local time, on the 12-hour or 24-hour clock of the phone's locale. */
 export function formatTime(timestamp: string): string {
-  return new Date(timestamp).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+  return TIME_FORMAT.format(new Date(timestamp))
 }
