@@ -1,4 +1,4 @@
-import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { chunk, isEqual, mapValues } from 'es-toolkit'
 
 import type { Queryable } from '@/mobile/db/database'
@@ -29,7 +29,8 @@ export async function upsertExercises(db: Queryable, rows: readonly Exercise[]):
  * Skips an entry whose id an imported custom exercise already has.
  */
 export async function syncCatalog(db: Queryable, catalog: readonly Exercise[]): Promise<void> {
-  const storedExercises = createExerciseMap(await db.select().from(exercises))
+  const catalogIds = catalog.map(entry => entry.id)
+  const storedExercises = createExerciseMap(await db.select().from(exercises).where(inArray(exercises.id, catalogIds)))
   const changedEntries = catalog.filter(entry => {
     const storedExercise = storedExercises.get(entry.id)
     return !storedExercise?.isCustom && !isEqual(entry, storedExercise)

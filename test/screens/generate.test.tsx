@@ -2,7 +2,7 @@ import { expect, test } from '@jest/globals'
 import Slider from '@react-native-community/slider'
 import { fireEvent, screen } from '@testing-library/react-native'
 
-import { pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { getControl, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 
 function setSlider(label, value) {
   fireEvent(screen.getByLabelText(label).findByType(Slider), 'valueChange', value)
@@ -60,7 +60,7 @@ test('a block too small to cover the areas disables Generate and names the setti
   await pressControl('radio', 'Repeating Blocks')
   setSlider('Block size', 2)
   expect(screen.getByText(/Raise the block size/)).toBeOnTheScreen()
-  expect(screen.getByRole('button', { name: 'Generate' })).toBeDisabled()
+  expect(getControl('button', 'Generate')).toBeDisabled()
 })
 
 test('a short Add-On offers a work time that fills the target, in one tap', async () => {

@@ -1,4 +1,5 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { expect } from '@jest/globals'
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native'
 import { Platform } from 'react-native'
 
 import { App } from '@/mobile/app'
@@ -12,14 +13,21 @@ export async function renderApp(existingPorts?: TestPorts): Promise<TestPorts> {
   return ports
 }
 
+/** Unlike `getByRole`, this matches the accessibility label alone and not the text. */
+export function getControl(role: string, name: string | RegExp) {
+  const controls = screen.getAllByLabelText(name).filter(element => element.props.role === role)
+  expect(controls).toHaveLength(1)
+  return controls[0]
+}
+
 /** Presses a control and lets the resulting promises settle. */
 export async function pressControl(role: string, name: string | RegExp): Promise<void> {
-  const control = await screen.findByRole(role, { name })
+  const control = await waitFor(() => getControl(role, name))
   await act(async () => fireEvent.press(control))
 }
 
 export function openTab(name: string): Promise<void> {
-  return pressControl(Platform.OS === 'ios' ? 'button' : 'tab', name)
+  return Platform.OS === 'ios' ? pressButton(`${name}, tab`) : pressControl('tab', name)
 }
 
 export function pressButton(name: string | RegExp): Promise<void> {

@@ -6,7 +6,7 @@ import PersonStanding from 'lucide-react-native/icons/person-standing'
 import SquarePlus from 'lucide-react-native/icons/square-plus'
 import Zap from 'lucide-react-native/icons/zap'
 import type { ReactNode } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
+import { Platform, type Role, StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
 import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
@@ -24,8 +24,10 @@ const TABS: Tab[] = [
   { name: 'MyExercises', label: 'My Exercises', icon: SquarePlus },
 ]
 
-/** iOS has no accessibility trait for a tab. */
-const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab'
+/** iOS has no accessibility trait for a tab, so there it is a button whose label says so. */
+function getTabAccessibility(label: string): { role: Role; label: string } {
+  return Platform.OS === 'ios' ? { role: 'button', label: `${label}, tab` } : { role: 'tab', label }
+}
 
 type TabButtonProps = { tab: Tab; isSelected: boolean; onSelect: (name: keyof TabRoutes) => void }
 
@@ -44,8 +46,7 @@ function TabButton({ tab: { name, label, icon: Icon }, isSelected, onSelect }: T
   const tone = isSelected ? 'accent' : 'secondary'
   return (
     <Touchable
-      role={TAB_ROLE}
-      label={label}
+      {...getTabAccessibility(label)}
       aria-selected={isSelected}
       accessibilityShowsLargeContentViewer
       accessibilityLargeContentTitle={label}
