@@ -7,6 +7,10 @@ CREATE TABLE `active_workouts` (
 	`workout` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `catalog_snapshots` (
+	`json` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `exclusions` (
 	`exercise_id` text PRIMARY KEY NOT NULL,
 	FOREIGN KEY (`exercise_id`) REFERENCES `exercises`(`id`) ON UPDATE no action ON DELETE cascade

@@ -1,10 +1,10 @@
-import { eq, getTableColumns, inArray, sql } from 'drizzle-orm'
-import { chunk, isEqual, mapValues } from 'es-toolkit'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
+import { chunk, differenceBy, mapValues } from 'es-toolkit'
 
 import type { Queryable } from '@/mobile/db/database'
 import { ROWS_PER_INSERT } from '@/mobile/db/insert-missing-rows'
-import { exclusions, exercises } from '@/mobile/db/schema'
-import { createExerciseMap, type Exercise } from '@/mobile/domain/exercise'
+import { catalogSnapshots, exclusions, exercises } from '@/mobile/db/schema'
+import type { Exercise } from '@/mobile/domain/exercise'
 
 export async function selectExercise(db: Queryable, id: string): Promise<Exercise | null> {
   return (await db.select().from(exercises).where(eq(exercises.id, id)).get()) ?? null
@@ -25,17 +25,21 @@ export async function upsertExercises(db: Queryable, rows: readonly Exercise[]):
 }
 
 /**
- * Writes the catalog entries that are new or changed. Deletes nothing, so stored ids keep resolving.
+ * Writes the catalog when it has changed. Deletes nothing, so stored ids keep resolving.
  * Skips an entry whose id an imported custom exercise already has.
  */
 export async function syncCatalog(db: Queryable, catalog: readonly Exercise[]): Promise<void> {
-  const catalogIds = catalog.map(entry => entry.id)
-  const storedExercises = createExerciseMap(await db.select().from(exercises).where(inArray(exercises.id, catalogIds)))
-  const changedEntries = catalog.filter(entry => {
-    const storedExercise = storedExercises.get(entry.id)
-    return !storedExercise?.isCustom && !isEqual(entry, storedExercise)
-  })
-  await upsertExercises(db, changedEntries)
+  const json = JSON.stringify(catalog)
+  const snapshot = await db.select().from(catalogSnapshots).get()
+  if (snapshot?.json === json) return
+
+  const customRows = await db.select({ id: exercises.id }).from(exercises).where(eq(exercises.isCustom, true))
+  await upsertExercises(
+    db,
+    differenceBy(catalog, customRows, row => row.id),
+  )
+  await db.delete(catalogSnapshots)
+  await db.insert(catalogSnapshots).values({ json })
 }
 
 export async function selectExcludedIds(db: Queryable): Promise<string[]> {

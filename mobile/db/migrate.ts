@@ -2,7 +2,7 @@ import type { SqlConnection } from '@/mobile/ports/sql-connection'
 
 import initialSchema from '../../drizzle/0000_initial_schema.sql'
 
-/** The migration at index `n` takes `user_version` from `n` to `n + 1`. Released migrations never change. */
+/** The migration at index `n` takes `user_version` from `n` to `n + 1`. A released migration never changes. */
 const MIGRATIONS = [initialSchema]
 
 export class NewerDatabaseError extends Error {

@@ -33,6 +33,9 @@ export const exercises = sqliteTable('exercises', {
   maxRecommendedSec: integer('max_recommended_sec').notNull(),
 })
 
+/** At most one row: the catalog that `exercises` was last synchronized with, as JSON. */
+export const catalogSnapshots = sqliteTable('catalog_snapshots', { json: text('json').notNull() })
+
 export const exclusions = sqliteTable('exclusions', {
   exerciseId: text('exercise_id')
     .primaryKey()

@@ -17,13 +17,15 @@ export type AppRuntime = {
 
 /** Opens storage and loads the queries that screens read without a loading state. */
 export async function startApp(ports: Ports): Promise<AppRuntime> {
-  const context = await createApiContext(ports)
+  // The clients are created while the database opens.
+  const pendingContext = createApiContext(ports)
   const queryClient = createQueryClient()
   const trpcClient = createTRPCClient<AppRouter>({
-    links: [unstable_localLink({ router: appRouter, createContext: async () => context })],
+    links: [unstable_localLink({ router: appRouter, createContext: () => pendingContext })],
   })
   const trpc = createTRPCOptionsProxy({ client: trpcClient, queryClient })
 
+  await pendingContext
   const [interruptedWorkout] = await Promise.all([
     trpcClient.playback.getActiveWorkout.query(),
     queryClient.fetchQuery(trpc.exercises.list.queryOptions()),
