@@ -35,6 +35,7 @@ export default defineConfig([
   globalIgnores(['**/dist', '**/.expo', '**/.build', 'ios', 'android', 'test-results']),
   expoConfig,
   { files: ['**/*.{ts,tsx}'], extends: [typescriptEslint.configs.recommended] },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {

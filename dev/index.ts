@@ -1,6 +1,10 @@
 import 'react-native-get-random-values'
 import '@/dev/browser.css'
 
+import { createCueAdapter } from '@/mobile/adapters/cues'
+import { openSqlConnection } from '@/mobile/adapters/sql-connection'
+import { App } from '@/mobile/app'
+import type { Ports } from '@/mobile/ports/ports'
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { registerRootComponent } from 'expo'
 import { createElement } from 'react'
@@ -11,10 +15,6 @@ import { createDevHealth } from '@/dev/stand-ins/health'
 import { createDevSpeech } from '@/dev/stand-ins/speech'
 import { createDevVideoStorage, getDevVideoBaseUrl } from '@/dev/stand-ins/video-storage'
 import { createDevWatch } from '@/dev/stand-ins/watch'
-import { createCueAdapter } from '@/mobile/adapters/cues'
-import { openSqlConnection } from '@/mobile/adapters/sql-connection'
-import { App } from '@/mobile/app'
-import type { Ports } from '@/mobile/ports/ports'
 
 const ports: Ports = {
   openSqlConnection,

@@ -3,7 +3,6 @@ import type { FileTransferPort } from '@/mobile/ports/file-transfer'
 import { getDocumentAsync } from 'expo-document-picker'
 import { Platform } from 'react-native'
 
-
 /** A download replaces the share sheet. */
 const browserFileTransfer: FileTransferPort = {
   async pickFile() {

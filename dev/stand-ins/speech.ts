@@ -1,7 +1,6 @@
-import { Platform } from 'react-native'
-
 import { createSpeechAdapter } from '@/mobile/adapters/speech'
 import type { SpeechPort } from '@/mobile/ports/cues'
+import { Platform } from 'react-native'
 
 /** The phone speaks. The browser writes each utterance to the console. */
 export function createDevSpeech(): SpeechPort {

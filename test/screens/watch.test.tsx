@@ -6,7 +6,7 @@ import { DEFAULT_APP_SETTINGS } from '@/mobile/domain/app-settings'
 import { setAppState } from '@/test/support/app-state'
 import { createRoutine, createSteps } from '@/test/support/factories'
 import { advanceSeconds, installFakeTimers } from '@/test/support/fake-timers'
-import { pressButton, renderApp } from '@/test/support/render-app'
+import { openTab, pressButton, renderApp } from '@/test/support/render-app'
 import { createTestApi } from '@/test/support/test-api'
 import type { TestPorts } from '@/test/support/test-ports'
 
@@ -52,6 +52,21 @@ function selectSessions({ sqlite }: TestPorts) {
 afterEach(() => {
   jest.useRealTimers()
   jest.clearAllMocks()
+})
+
+test('a deleted routine is no longer offered on the watch', async () => {
+  const { api, ports } = await createTestApi()
+  await api.routines.save(createRoutine({ name: 'Leg day', steps }))
+  const setRoutine = jest.spyOn(ports.watch, 'setRoutine')
+  await renderApp(ports)
+  await openTab('Saved')
+  await pressButton('Leg day')
+  await pressButton('Back')
+  await pressButton(/ for Leg day$/)
+  await pressButton('Delete')
+  await pressButton('Delete')
+  await screen.findByText('No saved routines yet')
+  expect(setRoutine.mock.calls.slice(-2)).toEqual([[expect.objectContaining({ title: 'Leg day' })], [null]])
 })
 
 describe('a workout started on the phone', () => {

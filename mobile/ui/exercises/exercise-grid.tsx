@@ -2,10 +2,10 @@ import type { FlashListRef } from '@shopify/flash-list'
 import { memo, type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
-import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import type { Exercise } from '@/mobile/domain/exercise'
 import { theme } from '@/mobile/theme/theme'
 import { useExcludedIds } from '@/mobile/ui/data/use-exercises'
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { ExerciseCard } from '@/mobile/ui/exercises/exercise-card'
 
 type ExerciseGridProps = {

@@ -3,7 +3,6 @@ import Settings from 'lucide-react-native/icons/settings'
 import { type ReactNode, useCallback, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { useTabPreloading } from '@/mobile/ui/root/use-tab-preloading'
 import { planRoutine } from '@/mobile/domain/generator/plan-routine'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 import type { Routine } from '@/mobile/domain/routine'
@@ -17,6 +16,7 @@ import { GeneratorForm } from '@/mobile/ui/generate/generator-form'
 import { PlanNotice } from '@/mobile/ui/generate/plan-notice'
 import { useGenerator } from '@/mobile/ui/generate/use-generator'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
+import { useTabPreloading } from '@/mobile/ui/root/use-tab-preloading'
 
 export function GenerateScreen(): ReactNode {
   const navigation = useStackNavigation()

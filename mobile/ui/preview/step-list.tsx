@@ -1,11 +1,11 @@
 import { memo, type ReactNode, useMemo } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { listStepExercises, type Routine } from '@/mobile/domain/routine'
 import { theme } from '@/mobile/theme/theme'
 import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
 import { layoutStyles } from '@/mobile/ui/ds/layout/screen'
+import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { Label } from '@/mobile/ui/ds/typography/text'
 import { PreviewHeader } from '@/mobile/ui/preview/preview-header'
 import { createPreviewRows, type StepRowData } from '@/mobile/ui/preview/preview-rows'
