@@ -3,6 +3,8 @@ process.env.EXPO_PUBLIC_VIDEO_BASE_URL ??= 'https://videos.example'
 
 export default {
   ignoreBinaries: ['swift'],
+  // It is installed by `expo`, which must decide its version.
+  ignoreDependencies: ['expo-modules-core'],
   workspaces: {
     '.': {
       entry: [

@@ -1,3 +1,5 @@
+// In the browser this installs the `expo` global, which expo-audio and expo-video read as soon as they load.
+import 'expo-modules-core'
 import 'react-native-get-random-values'
 import '@/dev/browser.css'
 

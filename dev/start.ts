@@ -1,6 +1,5 @@
 import { spawn } from 'node:child_process'
-
-import { lanNetwork } from 'lan-network'
+import { networkInterfaces } from 'node:os'
 
 import { startVideoServer } from '@/dev/video-server/video-server'
 
@@ -8,12 +7,15 @@ const APP_PORT = 8081
 const VIDEO_PORT = 8090
 
 const videoServer = await startVideoServer(VIDEO_PORT)
-const { address } = await lanNetwork()
+const phoneUrls = Object.values(networkInterfaces())
+  .flatMap(addresses => addresses ?? [])
+  .filter(({ family, internal }) => family === 'IPv4' && !internal)
+  .map(({ address }) => `exp://${address}:${APP_PORT}`)
 
 console.log(`
 Freshreps
   Browser  http://localhost:${APP_PORT} (one tab, at phone size)
-  Phone    exp://${address}:${APP_PORT} in Expo Go for SDK 57 (expo.dev/go), on this network
+  Phone    ${phoneUrls.join(' or ') || 'Connect this computer to a network for an address'}, in Expo Go for SDK 57 (expo.dev/go)
 `)
 
 const metro = spawn(`expo start dev --port ${APP_PORT}`, {

@@ -65,7 +65,6 @@ export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
         />
         <WatchStatusBar link={watchLink} />
         <View style={styles.demo}>
-          {' '}
           <ExerciseDemo
             exercise={step.exercise}
             nextExercise={step.followingExercise}
