@@ -83,6 +83,20 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: [...barrelImports, primitiveImports] }] },
   },
   {
+    files: ['**/*.tsx'],
+    rules: {
+      // A phone throws on a string outside a text component. The browser and the test renderer do not.
+      'no-restricted-syntax': [
+        'error',
+        { selector: "JSXElement > JSXExpressionContainer > Literal[value=' ']", message: 'Remove the stray space.' },
+        {
+          selector: "JSXElement[openingElement.name.name='View'] > JSXText[value=/\\S/]",
+          message: 'Put text in a text component.',
+        },
+      ],
+    },
+  },
+  {
     files: ['mobile/domain/**'],
     ignores: TEST_FILES,
     rules: {

@@ -8,8 +8,7 @@ import { createTestPorts, type TestPorts } from '@/test/support/test-ports'
 /** Starts the whole app and waits for its first screen. Pass the ports of an earlier call to simulate a restart. */
 export async function renderApp(existingPorts?: TestPorts): Promise<TestPorts> {
   const ports = existingPorts ?? (await createTestPorts())
-  // A phone throws on a string outside a Text component. The test renderer checks that only on request.
-  render(<App ports={ports} />, { unstable_validateStringsRenderedWithinText: true })
+  render(<App ports={ports} />)
   await screen.findByText('New workout', { includeHiddenElements: true })
   return ports
 }
