@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { Ports } from '@/mobile/ports/ports'
 import { TRPCProvider } from '@/mobile/ui/data/api'
 import { PortsContext } from '@/mobile/ui/data/ports-context'
+import { StoredDataProvider } from '@/mobile/ui/data/stored-data-provider'
 import { ToastHost } from '@/mobile/ui/ds/feedback/toast'
 import { HealthRationaleHandler } from '@/mobile/ui/health/health-rationale-handler'
 import { ResumePrompt } from '@/mobile/ui/player/resume-prompt'
@@ -24,11 +25,13 @@ export function App({ ports }: { ports: Ports }): ReactNode {
             <PortsContext value={ports}>
               <QueryClientProvider client={queryClient}>
                 <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
-                  <StackNavigator>
-                    <HealthRationaleHandler />
-                    <WatchBridge />
-                    {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
-                  </StackNavigator>
+                  <StoredDataProvider>
+                    <StackNavigator>
+                      <HealthRationaleHandler />
+                      <WatchBridge />
+                      {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
+                    </StackNavigator>
+                  </StoredDataProvider>
                 </TRPCProvider>
               </QueryClientProvider>
             </PortsContext>

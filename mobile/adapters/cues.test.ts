@@ -6,7 +6,14 @@ import { createCueAdapter } from '@/mobile/adapters/cues'
 
 vi.mock('expo-audio', () => ({
   setAudioModeAsync: vi.fn(),
-  createAudioPlayer: vi.fn(source => ({ source, seekTo: vi.fn(async () => undefined), play: vi.fn(), pause: vi.fn() })),
+  createAudioPlayer: vi.fn(source => ({
+    source,
+    currentTime: 0,
+    addListener: vi.fn(),
+    seekTo: vi.fn(async () => undefined),
+    play: vi.fn(),
+    pause: vi.fn(),
+  })),
 }))
 vi.mock('expo-haptics', () => ({ impactAsync: vi.fn(), ImpactFeedbackStyle: { Medium: 'medium' } }))
 
@@ -33,16 +40,36 @@ test.each([false, true])('tones mix with music when playInSilentMode is %s', asy
   })
 })
 
-test('a tone plays from the start of its own preloaded player', async () => {
+function finishPlayback(player) {
+  const [[, onStatusUpdate]] = player.addListener.mock.calls
+  onStatusUpdate({ didJustFinish: true })
+}
+
+test('a tone plays on its own preloaded player without waiting for a seek', () => {
   createCueAdapter().playTone('rest')
+  expect(findPlayer('rest.wav').play).toHaveBeenCalledOnce()
+})
+
+test('a player rewinds when its tone ends', () => {
+  createCueAdapter()
   const restPlayer = findPlayer('rest.wav')
+  finishPlayback(restPlayer)
+  expect(restPlayer.seekTo).toHaveBeenCalledExactlyOnceWith(0)
+})
+
+test('a tone that is still playing starts again', async () => {
+  const cues = createCueAdapter()
+  const restPlayer = findPlayer('rest.wav')
+  restPlayer.currentTime = 0.1
+  cues.playTone('rest')
   await vi.waitFor(() => expect(restPlayer.play).toHaveBeenCalledOnce())
   expect(restPlayer.seekTo).toHaveBeenCalledExactlyOnceWith(0)
 })
 
 test('a player is paused before it seeks', () => {
-  createCueAdapter().playTone('rest')
+  createCueAdapter()
   const restPlayer = findPlayer('rest.wav')
+  finishPlayback(restPlayer)
   expect(restPlayer.pause).toHaveBeenCalledBefore(restPlayer.seekTo)
 })
 

@@ -1,5 +1,5 @@
 import { mapValues } from 'es-toolkit'
-import { createAudioPlayer, setAudioModeAsync } from 'expo-audio'
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync } from 'expo-audio'
 import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics'
 
 import countdownTone from '@/assets/tones/countdown.wav'
@@ -34,18 +34,32 @@ function configureAudio({ playInSilentMode }: { playInSilentMode: boolean }): Pr
   })
 }
 
+function rewindPlayer(player: AudioPlayer): Promise<void> {
+  // On Android, seeking restarts an ended player that is not paused, and only `play` checks the ringer mode.
+  player.pause()
+  return player.seekTo(0)
+}
+
+/** The player rewinds as soon as it ends. A `play` that followed a seek would wait for the render of the next step. */
+function createTonePlayer(tone: number): AudioPlayer {
+  const player = createAudioPlayer(tone, { keepAudioSessionActive: true })
+  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
+    if (didJustFinish) void rewindPlayer(player)
+  })
+  return player
+}
+
 /** Configures the audio session and preloads one player per tone. The players live as long as the process. */
 export function createCueAdapter(): CuePort {
   // The default iOS category stops other apps' audio, and a video can play before the Player configures the session.
   void configureAudio({ playInSilentMode: false })
-  const players = mapValues(TONES, tone => createAudioPlayer(tone, { keepAudioSessionActive: true }))
+  const players = mapValues(TONES, createTonePlayer)
   return {
     configureAudio,
     playTone(cue) {
       const player = players[cue]
-      // On Android, seeking restarts an ended player that is not paused, and only `play` checks the ringer mode.
-      player.pause()
-      void player.seekTo(0).then(() => player.play())
+      if (player.currentTime === 0) player.play()
+      else void rewindPlayer(player).then(() => player.play())
     },
     playHaptic(cue) {
       void HAPTICS[cue]()

@@ -1,11 +1,10 @@
-import { createContext, use } from 'react'
+import { createContext } from 'react'
 
 import type { Ports } from '@/mobile/ports/ports'
+import { useRequiredContext } from '@/mobile/ui/data/use-required-context'
 
 export const PortsContext = createContext<Ports | null>(null)
 
 export function usePorts(): Ports {
-  const ports = use(PortsContext)
-  if (!ports) throw new Error('usePorts was called outside PortsContext.')
-  return ports
+  return useRequiredContext(PortsContext, 'PortsContext')
 }

@@ -1,11 +1,14 @@
-import { useMutation, useQueryClient, useSuspenseQuery } from '@tanstack/react-query'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { createContext } from 'react'
 
 import type { AppSettings } from '@/mobile/domain/app-settings'
 import { useInvalidate, useTRPC } from '@/mobile/ui/data/api'
+import { useRequiredContext } from '@/mobile/ui/data/use-required-context'
 
-/** The query is loaded at startup, so this never suspends. */
+export const AppSettingsContext = createContext<AppSettings | null>(null)
+
 export function useAppSettings(): AppSettings {
-  return useSuspenseQuery(useTRPC().settings.get.queryOptions()).data
+  return useRequiredContext(AppSettingsContext, 'StoredDataProvider')
 }
 
 /** Applies the change at once, and restores the stored value when the write fails. */

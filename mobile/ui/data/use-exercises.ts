@@ -1,37 +1,49 @@
-import { useMutation, useSuspenseQuery } from '@tanstack/react-query'
-import { useMemo } from 'react'
+import { useMutation, useQueryClient } from '@tanstack/react-query'
+import { createContext } from 'react'
 
-import { createExerciseMap, type Exercise, type ExerciseMap } from '@/mobile/domain/exercise'
-import { useInvalidate, useTRPC } from '@/mobile/ui/data/api'
+import type { Exercise, ExerciseMap } from '@/mobile/domain/exercise'
+import { useTRPC } from '@/mobile/ui/data/api'
+import { useRequiredContext } from '@/mobile/ui/data/use-required-context'
 
-// These queries are loaded at startup, so they never suspend.
+type ExerciseData = {
+  exercises: Exercise[]
+  exerciseMap: ExerciseMap
+  excludedIds: ReadonlySet<string>
+  candidates: Exercise[]
+}
+
+export const ExerciseDataContext = createContext<ExerciseData | null>(null)
+
+function useExerciseData(): ExerciseData {
+  return useRequiredContext(ExerciseDataContext, 'StoredDataProvider')
+}
 
 /** Built-in and custom exercises, by name. */
 export function useExercises(): Exercise[] {
-  return useSuspenseQuery(useTRPC().exercises.list.queryOptions()).data
+  return useExerciseData().exercises
 }
 
 export function useExerciseMap(): ExerciseMap {
-  const exercises = useExercises()
-  return useMemo(() => createExerciseMap(exercises), [exercises])
+  return useExerciseData().exerciseMap
 }
 
 export function useExcludedIds(): ReadonlySet<string> {
-  const excludedIds = useSuspenseQuery(useTRPC().exercises.listExcludedIds.queryOptions()).data
-  return useMemo(() => new Set(excludedIds), [excludedIds])
+  return useExerciseData().excludedIds
 }
 
 /** The exercises that the generator may draw. */
 export function useCandidateExercises(): Exercise[] {
-  const exercises = useExercises()
-  const excludedIds = useExcludedIds()
-  return useMemo(() => exercises.filter(exercise => !excludedIds.has(exercise.id)), [exercises, excludedIds])
+  return useExerciseData().candidates
 }
 
 /** The function resolves with whether the change was stored. A failure shows a toast. */
 export function useSetExcluded(): (input: { exerciseId: string; isExcluded: boolean }) => Promise<boolean> {
+  const { exercises } = useTRPC()
+  const queryClient = useQueryClient()
   const { mutateAsync } = useMutation(
-    useTRPC().exercises.setExcluded.mutationOptions({ onSuccess: useInvalidate('exercises') }),
+    exercises.setExcluded.mutationOptions({
+      onSuccess: () => queryClient.invalidateQueries(exercises.listExcludedIds.queryFilter()),
+    }),
   )
   return input =>
     mutateAsync(input).then(

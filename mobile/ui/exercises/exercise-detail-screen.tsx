@@ -12,6 +12,7 @@ import { useStartExercises } from '@/mobile/ui/components/use-start-exercises'
 import { useExcludedIds, useExerciseMap, useSetExcluded } from '@/mobile/ui/data/use-exercises'
 import { PrimaryButton, TextButton } from '@/mobile/ui/ds/buttons/buttons'
 import { EmptyState } from '@/mobile/ui/ds/feedback/states'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { Footer, layoutStyles, Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
 import { Section } from '@/mobile/ui/ds/layout/section'
@@ -75,29 +76,24 @@ function describeType({ stretchStyle, isCardio, isHighImpact }: Exercise): strin
 
 function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: () => void }): ReactNode {
   const startExercises = useStartExercises()
-  const isExcluded = useExcludedIds().has(exercise.id)
-  const setExcluded = useSetExcluded()
   return (
     <>
       <ScrollContent>
         <ScreenHeader title={exercise.name} subtitle={describeType(exercise)} />
         <ExerciseDemo exercise={exercise} hasCuesBelow style={exercise.isCustom ? styles.placeholder : styles.demo} />
-        {exercise.cues !== '' && (
-          <Section label={exercise.isCustom ? 'Your notes' : 'How to do it'}>
-            <CueList exercise={exercise} />
-          </Section>
-        )}
-        <ExerciseFacts exercise={exercise} />
-        <ExerciseDownloadCard exercise={exercise} />
-        <RowCard>
-          <ActionRow
-            label={isExcluded ? 'Include again' : 'Exclude from workouts'}
-            description={isExcluded ? 'It is left out of new workouts.' : 'Leave it out of new workouts.'}
-            icon={isExcluded ? Undo2 : Ban}
-            onPress={() => void setExcluded({ exerciseId: exercise.id, isExcluded: !isExcluded })}
-          />
-          {exercise.isCustom && <ActionRow label="Delete exercise" icon={Trash2} tone="danger" onPress={onDelete} />}
-        </RowCard>
+        <Deferred>
+          {exercise.cues !== '' && (
+            <Section label={exercise.isCustom ? 'Your notes' : 'How to do it'}>
+              <CueList exercise={exercise} />
+            </Section>
+          )}
+          <ExerciseFacts exercise={exercise} />
+          <ExerciseDownloadCard exercise={exercise} />
+          <RowCard>
+            <ExclusionRow exerciseId={exercise.id} />
+            {exercise.isCustom && <ActionRow label="Delete exercise" icon={Trash2} tone="danger" onPress={onDelete} />}
+          </RowCard>
+        </Deferred>
       </ScrollContent>
       <Footer>
         <PrimaryButton
@@ -108,6 +104,19 @@ function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: 
         />
       </Footer>
     </>
+  )
+}
+
+function ExclusionRow({ exerciseId }: { exerciseId: string }): ReactNode {
+  const isExcluded = useExcludedIds().has(exerciseId)
+  const setExcluded = useSetExcluded()
+  return (
+    <ActionRow
+      label={isExcluded ? 'Include again' : 'Exclude from workouts'}
+      description={isExcluded ? 'It is left out of new workouts.' : 'Leave it out of new workouts.'}
+      icon={isExcluded ? Undo2 : Ban}
+      onPress={() => void setExcluded({ exerciseId, isExcluded: !isExcluded })}
+    />
   )
 }
 

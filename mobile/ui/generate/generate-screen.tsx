@@ -15,24 +15,31 @@ import { GenerateFooter } from '@/mobile/ui/generate/generate-footer'
 import { GeneratorForm } from '@/mobile/ui/generate/generator-form'
 import { PlanNotice } from '@/mobile/ui/generate/plan-notice'
 import { useGenerator } from '@/mobile/ui/generate/use-generator'
+import { useNextDraft } from '@/mobile/ui/generate/use-next-draft'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
 import { useTabPreloading } from '@/mobile/ui/root/use-tab-preloading'
 
 export function GenerateScreen(): ReactNode {
   const navigation = useStackNavigation()
   const exercises = useCandidateExercises()
-  const { lastSettings, lastDraft, generateDraft } = useGenerator()
+  const { lastSettings, lastDraft, createDraft, generateDraft, storeDraft } = useGenerator()
   const [settings, setSettings] = useState(lastSettings)
   const plan = useMemo(() => planRoutine({ settings, exercises }), [settings, exercises])
   const updateSettings = useCallback(
     (changes: Partial<GeneratorSettings>) => setSettings(current => ({ ...current, ...changes })),
     [],
   )
-
+  const getNextDraft = useNextDraft(settings, createDraft)
   useTabPreloading()
 
   function openPreview(routine: Routine | null): void {
     if (routine) navigation.navigate('Preview', { routine })
+  }
+
+  function openNewDraft(): void {
+    const nextDraft = getNextDraft()
+    if (nextDraft) storeDraft(nextDraft)
+    openPreview(nextDraft ?? generateDraft(settings))
   }
 
   return (
@@ -47,7 +54,7 @@ export function GenerateScreen(): ReactNode {
         <GeneratorForm plan={plan} settings={settings} onChange={updateSettings} />
       </ScrollContent>
       <PlanNotice plan={plan} settings={settings} onChange={updateSettings} />
-      <GenerateFooter plan={plan} onGenerate={() => openPreview(generateDraft(settings))} />
+      <GenerateFooter plan={plan} onGenerate={openNewDraft} />
     </TabScreen>
   )
 }

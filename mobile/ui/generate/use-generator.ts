@@ -1,7 +1,9 @@
 import { useMutation, useSuspenseQuery } from '@tanstack/react-query'
+import { useCallback } from 'react'
 import { v4 as createId } from 'uuid'
 
 import { generateRoutine } from '@/mobile/domain/generator/generate-routine'
+import type { FailedResult } from '@/mobile/domain/generator/generator-issues'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 import type { Routine } from '@/mobile/domain/routine'
 import { useInvalidate, useTRPC } from '@/mobile/ui/data/api'
@@ -9,11 +11,13 @@ import { useCandidateExercises } from '@/mobile/ui/data/use-exercises'
 import { showErrorToast } from '@/mobile/ui/ds/feedback/toast'
 import { describeFailure } from '@/mobile/ui/generate/generator-messages'
 
-type Generator = {
+export type Generator = {
   lastSettings: GeneratorSettings
   lastDraft: Routine | null
   recentRoutineExerciseIds: string[][]
-  /** Returns the new draft without waiting for its write. Returns null, and shows why, when there is no routine. */
+  /** Has no side effect. The function changes whenever the candidates or the variety history do. */
+  createDraft: (settings: GeneratorSettings) => { ok: true; routine: Routine } | FailedResult
+  /** Creates and stores a draft, without waiting for the write. Returns null, and shows why, when there is none. */
   generateDraft: (settings: GeneratorSettings) => Routine | null
   storeDraft: (draft: Routine) => void
 }
@@ -26,22 +30,30 @@ export function useGenerator(): Generator {
   ).data
   const { mutate } = useMutation(trpc.generator.storeDraft.mutationOptions({ onSuccess: useInvalidate('generator') }))
 
+  const createDraft = useCallback<Generator['createDraft']>(
+    settings => {
+      const result = generateRoutine({ settings, exercises, recentRoutineExerciseIds, random: Math.random })
+      if (!result.ok) return result
+      const { steps, totalSec } = result
+      const createdAt = new Date().toISOString()
+      return { ok: true, routine: { id: createId(), name: null, settings, steps, totalSec, saved: false, createdAt } }
+    },
+    [exercises, recentRoutineExerciseIds],
+  )
+
   function storeDraft(routine: Routine): void {
     mutate({ ...routine, saved: false })
   }
 
   function generateDraft(settings: GeneratorSettings): Routine | null {
-    const result = generateRoutine({ settings, exercises, recentRoutineExerciseIds, random: Math.random })
+    const result = createDraft(settings)
     if (!result.ok) {
       showErrorToast(describeFailure(result, settings))
       return null
     }
-    const { steps, totalSec } = result
-    const createdAt = new Date().toISOString()
-    const routine = { id: createId(), name: null, settings, steps, totalSec, saved: false, createdAt }
-    storeDraft(routine)
-    return routine
+    storeDraft(result.routine)
+    return result.routine
   }
 
-  return { lastSettings, lastDraft: draft, recentRoutineExerciseIds, generateDraft, storeDraft }
+  return { lastSettings, lastDraft: draft, recentRoutineExerciseIds, createDraft, generateDraft, storeDraft }
 }

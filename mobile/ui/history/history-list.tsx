@@ -1,12 +1,9 @@
-import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
-import { getActivityStart } from '@/mobile/domain/history/activity'
 import { createSessionListItems } from '@/mobile/domain/history/session-list'
 import { theme } from '@/mobile/theme/theme'
-import { useTRPC } from '@/mobile/ui/data/api'
 import { QueryGate } from '@/mobile/ui/data/query-gate'
 import { PrimaryButton } from '@/mobile/ui/ds/buttons/buttons'
 import { EmptyState } from '@/mobile/ui/ds/feedback/states'
@@ -14,22 +11,10 @@ import { layoutStyles } from '@/mobile/ui/ds/layout/screen'
 import { VirtualList } from '@/mobile/ui/ds/layout/virtual-list'
 import { ActivityCard } from '@/mobile/ui/history/activity-card'
 import { SessionRow } from '@/mobile/ui/history/session-row'
-import { useToday } from '@/mobile/ui/history/use-today'
+import type { HistoryQueries } from '@/mobile/ui/history/use-history-queries'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
 
-export function HistoryList(): ReactNode {
-  const trpc = useTRPC()
-  const today = useToday()
-  const sessionsQuery = useInfiniteQuery(
-    trpc.history.list.infiniteQueryOptions({}, { getNextPageParam: page => page.nextOffset }),
-  )
-  const activityQuery = useQuery(
-    trpc.history.listActivity.queryOptions(
-      { since: getActivityStart(today).toISOString() },
-      { placeholderData: keepPreviousData },
-    ),
-  )
-
+export function HistoryList({ today, sessionsQuery, activityQuery }: HistoryQueries): ReactNode {
   return (
     <QueryGate query={sessionsQuery}>
       {({ pages }) =>

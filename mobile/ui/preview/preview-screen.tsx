@@ -15,12 +15,17 @@ import { SaveButton } from '@/mobile/ui/preview/save-button'
 import { StepEditor } from '@/mobile/ui/preview/step-editor'
 import { StepList } from '@/mobile/ui/preview/step-list'
 import { useRoutineEditor } from '@/mobile/ui/preview/use-routine-editor'
+import { PreloadBoundary } from '@/mobile/ui/root/preload-boundary'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 import { clearWatchRoutine, useWatchRoutine } from '@/mobile/ui/watch/use-watch-routine'
 
 export function PreviewScreen({ route, navigation }: ScreenProps<'Preview'>): ReactNode {
   const { routine } = route.params
-  return <RoutinePreview key={routine.id} initialRoutine={routine} onBack={() => navigation.goBack()} />
+  return (
+    <PreloadBoundary key={routine.id}>
+      <RoutinePreview initialRoutine={routine} onBack={() => navigation.goBack()} />
+    </PreloadBoundary>
+  )
 }
 
 function RoutinePreview({ initialRoutine, onBack }: { initialRoutine: Routine; onBack: () => void }): ReactNode {

@@ -44,7 +44,9 @@ export function useRoutineEditor(initialRoutine: Routine): RoutineEditor {
       if (draft) setRoutine(draft)
     },
     async saveRoutine(name) {
-      const savedRoutine = await mutateAsync({ ...routine, name })
+      // A draft can be days old, and Saved lists the newest routine first.
+      const createdAt = routine.saved ? routine.createdAt : new Date().toISOString()
+      const savedRoutine = await mutateAsync({ ...routine, name, createdAt })
       setRoutine(savedRoutine)
       setSavedSteps(savedRoutine.steps)
     },

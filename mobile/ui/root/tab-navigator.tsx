@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { ExercisesScreen } from '@/mobile/ui/exercises/exercises-screen'
 import { GenerateScreen } from '@/mobile/ui/generate/generate-screen'
 import { MyExercisesScreen } from '@/mobile/ui/my-exercises/my-exercises-screen'
+import { PreloadBoundary } from '@/mobile/ui/root/preload-boundary'
 import type { TabRoutes } from '@/mobile/ui/root/routes'
 import { TabBar } from '@/mobile/ui/root/tab-bar'
 import { SavedScreen } from '@/mobile/ui/saved/saved-screen'
@@ -13,7 +14,11 @@ const Tab = createBottomTabNavigator<TabRoutes>()
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <PreloadBoundary>{children}</PreloadBoundary>}
+      tabBar={props => <TabBar {...props} />}
+    >
       <Tab.Screen name="Generate" component={GenerateScreen} />
       <Tab.Screen name="Exercises" getComponent={() => ExercisesScreen} />
       <Tab.Screen name="Stretch" getComponent={() => StretchScreen} />

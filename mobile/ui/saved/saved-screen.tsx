@@ -10,6 +10,7 @@ import { layoutStyles, TabScreen } from '@/mobile/ui/ds/layout/screen'
 import { ImportResultDialog } from '@/mobile/ui/files/import-result-dialog'
 import { useFileImport } from '@/mobile/ui/files/use-file-import'
 import { HistoryList } from '@/mobile/ui/history/history-list'
+import { useHistoryQueries } from '@/mobile/ui/history/use-history-queries'
 import { RoutineList } from '@/mobile/ui/saved/routine-list'
 
 const SEGMENTS = ['Routines', 'History'] as const
@@ -18,6 +19,8 @@ export function SavedScreen(): ReactNode {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Routines')
   const shownSegment = useDeferredValue(segment)
   const fileImport = useFileImport()
+  // Loaded with the tab, so that History opens with no loading state.
+  const historyQueries = useHistoryQueries()
 
   return (
     <TabScreen>
@@ -33,7 +36,7 @@ export function SavedScreen(): ReactNode {
           onChange={setSegment}
         />
       </View>
-      {shownSegment === 'Routines' ? <RoutineList /> : <HistoryList />}
+      {shownSegment === 'Routines' ? <RoutineList /> : <HistoryList {...historyQueries} />}
       <ImportResultDialog fileImport={fileImport} />
     </TabScreen>
   )

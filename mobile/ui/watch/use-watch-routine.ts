@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native'
 import { useSuspenseQuery } from '@tanstack/react-query'
-import { useEffect } from 'react'
+import { useCallback, useEffect } from 'react'
 import { create } from 'zustand'
 
 import { createWorkout } from '@/mobile/domain/playback/workout'
@@ -13,9 +14,9 @@ import { getRoutineTitle } from '@/mobile/ui/text/labels'
 
 const useOpenedRoutine = create<{ routine: Routine | null }>(() => ({ routine: null }))
 
-/** Makes `routine` the watch's current routine, which it stays after the caller unmounts. */
+/** Makes `routine` the watch's current routine once the calling screen is focused. It stays so after an unmount. */
 export function useWatchRoutine(routine: Routine): void {
-  useEffect(() => useOpenedRoutine.setState({ routine }), [routine])
+  useFocusEffect(useCallback(() => useOpenedRoutine.setState({ routine }), [routine]))
 }
 
 /** Returns the watch to the last draft when it holds a copy of `routineId`, which is out of date. */

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit'
 import type { ComponentType, ReactNode } from 'react'
-import { Text, type TextProps, type TextStyle } from 'react-native'
+import { StyleSheet, Text, type TextProps, type TextStyle } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
 
@@ -18,12 +19,21 @@ export const TONE_COLORS = {
 export type Tone = keyof typeof TONE_COLORS
 type StyledTextProps = TextProps & { tone?: Tone; isCentered?: boolean }
 
+const toneStyles = StyleSheet.create(mapValues(TONE_COLORS, color => ({ color })))
+const alignmentStyles = StyleSheet.create({ centered: { textAlign: 'center' } })
+
 /** Saira has a tall descent: iOS clips its capitals when `lineHeight` is under 1.2 times `fontSize`. */
 function createText(baseStyle: TextStyle, defaults: StyledTextProps): ComponentType<StyledTextProps> {
+  const styles = StyleSheet.create({ base: baseStyle })
   return function StyledText(props: StyledTextProps): ReactNode {
     const { tone = 'primary', isCentered, style, ...textProps } = { ...defaults, ...props }
-    const variantStyle: TextStyle = { color: TONE_COLORS[tone], textAlign: isCentered ? 'center' : undefined }
-    return <Text maxFontSizeMultiplier={2} {...textProps} style={[baseStyle, variantStyle, style]} />
+    return (
+      <Text
+        maxFontSizeMultiplier={2}
+        {...textProps}
+        style={[styles.base, toneStyles[tone], isCentered && alignmentStyles.centered, style]}
+      />
+    )
   }
 }
 
