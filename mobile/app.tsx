@@ -12,33 +12,42 @@ import { ToastHost } from '@/mobile/ui/ds/feedback/toast'
 import { HealthRationaleHandler } from '@/mobile/ui/health/health-rationale-handler'
 import { ResumePrompt } from '@/mobile/ui/player/resume-prompt'
 import { StackNavigator } from '@/mobile/ui/root/stack-navigator'
-import { StartupGate } from '@/mobile/ui/root/startup-gate'
+import type { AppRuntime } from '@/mobile/ui/root/start-app'
+import { StartupScreen } from '@/mobile/ui/root/startup-screen'
+import { useStartup } from '@/mobile/ui/root/use-startup'
 import { WatchBridge } from '@/mobile/ui/watch/watch-bridge'
 
 export function App({ ports }: { ports: Ports }): ReactNode {
+  const startup = useStartup(ports)
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <StartupGate ports={ports}>
-          {({ queryClient, trpcClient, interruptedWorkout }) => (
-            <PortsContext value={ports}>
-              <QueryClientProvider client={queryClient}>
-                <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
-                  <StoredDataProvider>
-                    <StackNavigator>
-                      <HealthRationaleHandler />
-                      <WatchBridge />
-                      {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
-                    </StackNavigator>
-                  </StoredDataProvider>
-                </TRPCProvider>
-              </QueryClientProvider>
-            </PortsContext>
-          )}
-        </StartupGate>
+        {startup.status === 'ready' ? (
+          <StartedApp ports={ports} {...startup.runtime} />
+        ) : (
+          <StartupScreen startup={startup} />
+        )}
         <ToastHost />
       </SafeAreaProvider>
     </GestureHandlerRootView>
+  )
+}
+
+function StartedApp({ ports, queryClient, trpcClient, interruptedWorkout }: AppRuntime & { ports: Ports }): ReactNode {
+  return (
+    <PortsContext value={ports}>
+      <QueryClientProvider client={queryClient}>
+        <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
+          <StoredDataProvider>
+            <StackNavigator>
+              <HealthRationaleHandler />
+              <WatchBridge />
+              {interruptedWorkout && <ResumePrompt activeWorkout={interruptedWorkout} />}
+            </StackNavigator>
+          </StoredDataProvider>
+        </TRPCProvider>
+      </QueryClientProvider>
+    </PortsContext>
   )
 }

@@ -15,7 +15,7 @@ const TITLE = 'Device simulator'
 export function SimulatorPanel({ children }: PropsWithChildren): ReactNode {
   const isOpen = useIsSimulatorPanelOpen()
   return (
-    <SafeAreaProvider>
+    <>
       {children}
       <Pressable
         testID="simulator-handle"
@@ -27,13 +27,15 @@ export function SimulatorPanel({ children }: PropsWithChildren): ReactNode {
         <View style={styles.grip} />
       </Pressable>
       {isOpen && (
-        <Sheet title={TITLE} subtitle="Development only" onClose={closeSimulatorPanel}>
-          <HealthControls />
-          <VideoControls />
-          <WatchControls />
-        </Sheet>
+        <SafeAreaProvider style={StyleSheet.absoluteFill}>
+          <Sheet title={TITLE} subtitle="Development only" onClose={closeSimulatorPanel}>
+            <HealthControls />
+            <VideoControls />
+            <WatchControls />
+          </Sheet>
+        </SafeAreaProvider>
       )}
-    </SafeAreaProvider>
+    </>
   )
 }
 

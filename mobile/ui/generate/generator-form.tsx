@@ -7,6 +7,7 @@ import { GOALS } from '@/mobile/domain/generator-settings'
 import { theme } from '@/mobile/theme/theme'
 import { SegmentedControl } from '@/mobile/ui/ds/controls/segmented-control'
 import { SwitchRow } from '@/mobile/ui/ds/controls/switch-row'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { Section } from '@/mobile/ui/ds/layout/section'
 import { Card, RowCard } from '@/mobile/ui/ds/surfaces/card'
 import { Caption } from '@/mobile/ui/ds/typography/text'
@@ -62,30 +63,32 @@ export const GeneratorForm = memo(function GeneratorForm({
           <SettingSlider setting="rounds" {...props} />
         </Card>
       )}
-      <TimingCard {...props} />
-      <Section label="Equipment">
-        <EquipmentPicker value={settings.equipment} onChange={equipment => onChange({ equipment })} />
-      </Section>
-      <RowCard>
-        <SwitchRow
-          label="Warm-up"
-          description="Easy moves before you start"
-          value={settings.warmup}
-          onChange={warmup => onChange({ warmup })}
-        />
-        <SwitchRow
-          label="Cool-down"
-          description="Held stretches at the end"
-          value={settings.cooldown}
-          onChange={cooldown => onChange({ cooldown })}
-        />
-        <SwitchRow
-          label="No jumping"
-          description="Quiet, and easier on your joints"
-          value={settings.noJumping}
-          onChange={noJumping => onChange({ noJumping })}
-        />
-      </RowCard>
+      <Deferred>
+        <TimingCard {...props} />
+        <Section label="Equipment">
+          <EquipmentPicker value={settings.equipment} onChange={equipment => onChange({ equipment })} />
+        </Section>
+        <RowCard>
+          <SwitchRow
+            label="Warm-up"
+            description="Easy moves before you start"
+            value={settings.warmup}
+            onChange={warmup => onChange({ warmup })}
+          />
+          <SwitchRow
+            label="Cool-down"
+            description="Held stretches at the end"
+            value={settings.cooldown}
+            onChange={cooldown => onChange({ cooldown })}
+          />
+          <SwitchRow
+            label="No jumping"
+            description="Quiet, and easier on your joints"
+            value={settings.noJumping}
+            onChange={noJumping => onChange({ noJumping })}
+          />
+        </RowCard>
+      </Deferred>
     </>
   )
 })

@@ -42,7 +42,8 @@ export function useGenerator(): Generator {
   )
 
   function storeDraft(routine: Routine): void {
-    mutate({ ...routine, saved: false })
+    // The procedure validates its input before it yields, so it starts after the frame that answers the tap.
+    setTimeout(() => mutate({ ...routine, saved: false }))
   }
 
   function generateDraft(settings: GeneratorSettings): Routine | null {

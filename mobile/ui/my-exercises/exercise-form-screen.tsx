@@ -19,6 +19,7 @@ import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
 import { PrimaryButton } from '@/mobile/ui/ds/buttons/buttons'
 import { Notice } from '@/mobile/ui/ds/feedback/notice'
 import { showSuccessToast } from '@/mobile/ui/ds/feedback/toast'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { Footer, layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
 import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
@@ -93,7 +94,9 @@ export function ExerciseFormScreen({ navigation, route }: ScreenProps<'ExerciseF
         contentContainerStyle={[layoutStyles.listContent, styles.content]}
       >
         <ScreenHeader title={isNew ? 'New exercise' : 'Edit exercise'} subtitle="My Exercises" />
-        <ExerciseFormFields control={form.control} scrolling={scrolling} />
+        <Deferred>
+          <ExerciseFormFields control={form.control} scrolling={scrolling} />
+        </Deferred>
       </ScrollView>
       {saveMutation.isError && (
         <View style={[layoutStyles.gutter, styles.notice]}>

@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 
 import { isOnSecondSide } from '@/mobile/domain/playback/playback-progress'
-import { isTerminalStatus } from '@/mobile/domain/playback/playback-state'
+import { type ActiveWorkout, isTerminalStatus } from '@/mobile/domain/playback/playback-state'
 import { createSession } from '@/mobile/domain/session'
 import { theme } from '@/mobile/theme/theme'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { layoutStyles, Screen } from '@/mobile/ui/ds/layout/screen'
 import { ConfirmDialog } from '@/mobile/ui/ds/modals/confirm-dialog'
 import { PlayerControls } from '@/mobile/ui/player/player-controls'
@@ -26,13 +27,23 @@ import { ExerciseDemo } from '@/mobile/ui/video/exercise-demo'
 import { useWatchLink } from '@/mobile/ui/watch/use-watch-link'
 import { WatchStatusBar } from '@/mobile/ui/watch/watch-status-bar'
 
+/** The screen starts to fade in at once, and the Player mounts during the fade. */
 export function PlayerScreen({ route }: ScreenProps<'Player'>): ReactNode {
   // A double tap on Start replaces the route's params. The first workout keeps playing.
   const [activeWorkout] = useState(route.params.activeWorkout)
+  return (
+    <Deferred>
+      <Player activeWorkout={activeWorkout} />
+    </Deferred>
+  )
+}
+
+function Player({ activeWorkout }: { activeWorkout: ActiveWorkout }): ReactNode {
   const watchLink = useWatchLink(activeWorkout, usePlayback(activeWorkout, useCuePlayer()))
   const { playback } = watchLink
   const { store, dispatch } = playback
-  const status = useStore(store, state => state.status)
+  // The initial state is paused only until the first effect resumes it, which must not show as a pause.
+  const status = useStore(store, state => (state === store.getInitialState() ? 'running' : state.status))
   const stepIndex = useStore(store, state => state.position.stepIndex)
   const isSecondSide = useStore(store, isOnSecondSide)
   const step = createStepPresentation(activeWorkout.workout, stepIndex, isSecondSide)

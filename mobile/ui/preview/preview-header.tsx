@@ -1,7 +1,6 @@
-import { type ReactNode, useMemo } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { planRoutine } from '@/mobile/domain/generator/plan-routine'
 import {
   getPlayableSteps,
   getStepDurationSec,
@@ -12,25 +11,23 @@ import {
 } from '@/mobile/domain/routine'
 import { theme } from '@/mobile/theme/theme'
 import { RoutineTimeline } from '@/mobile/ui/components/routine-timeline'
-import { useCandidateExercises, useExerciseMap } from '@/mobile/ui/data/use-exercises'
+import { useExerciseMap } from '@/mobile/ui/data/use-exercises'
 import { Notice } from '@/mobile/ui/ds/feedback/notice'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader } from '@/mobile/ui/ds/layout/headers'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
 import { StatRow } from '@/mobile/ui/ds/surfaces/stat-row'
-import { WARNING_MESSAGES } from '@/mobile/ui/generate/generator-messages'
 import { NO_PLAYABLE_STEP_MESSAGE } from '@/mobile/ui/player/use-start-workout'
+import { PlanWarnings } from '@/mobile/ui/preview/plan-warnings'
 import { formatClock } from '@/mobile/ui/text/format'
 import { DIFFICULTY_LABELS, getRoutineTitle, TIMER_STYLE_LABELS } from '@/mobile/ui/text/labels'
 
 export function PreviewHeader({ routine }: { routine: Routine }): ReactNode {
   const { settings } = routine
   const exerciseMap = useExerciseMap()
-  const exercises = useCandidateExercises()
   const steps = getPlayableSteps(routine.steps, exerciseMap)
   const isStretch = isStretchRoutine(steps, exerciseMap)
   const restStep = steps.find(step => !isWorkStep(step))
-  const plan = useMemo(() => planRoutine({ settings, exercises }), [settings, exercises])
-  const warnings = plan.ok && !routine.saved && !isStretch ? plan.warnings : []
 
   return (
     <View style={styles.header}>
@@ -56,9 +53,11 @@ export function PreviewHeader({ routine }: { routine: Routine }): ReactNode {
           <RoutineTimeline steps={steps} height={26} />
         </Card>
       )}
-      {warnings.map(warning => (
-        <Notice key={warning} tone="accent" message={WARNING_MESSAGES[warning]} />
-      ))}
+      {!routine.saved && !isStretch && (
+        <Deferred>
+          <PlanWarnings settings={settings} />
+        </Deferred>
+      )}
     </View>
   )
 }

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useMemo } from 'react'
+import { memo, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { listStepExercises, type Routine } from '@/mobile/domain/routine'
@@ -16,15 +16,17 @@ type StepListProps = { routine: Routine; onStepPress: (row: StepRowData) => void
 
 export const StepList = memo(function StepList({ routine, onStepPress }: StepListProps): ReactNode {
   const exerciseMap = useExerciseMap()
-  const rows = useMemo(() => createPreviewRows(routine.steps, exerciseMap), [routine.steps, exerciseMap])
+  const rows = createPreviewRows(routine.steps, exerciseMap)
   const exercises = listStepExercises(routine.steps, exerciseMap)
+  const header = <PreviewHeader routine={routine} />
 
   return (
     <VirtualList
       data={rows}
       getItemType={row => row.type}
       contentContainerStyle={layoutStyles.listContent}
-      ListHeaderComponent={<PreviewHeader routine={routine} />}
+      placeholder={header}
+      ListHeaderComponent={header}
       ListFooterComponent={
         <View style={styles.footer}>
           <OfflineDownloadCard exercises={exercises} />

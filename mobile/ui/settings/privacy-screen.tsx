@@ -8,6 +8,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
 import { Section } from '@/mobile/ui/ds/layout/section'
@@ -56,32 +57,35 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>): ReactNode
       <TopBar onBack={navigation.goBack} />
       <ScrollContent>
         <ScreenHeader title="Privacy and licences" subtitle="No account, no tracking" />
-        <RowCard>
-          {PRIVACY_STATEMENTS.map(({ icon: Icon, label, description }) => (
-            <View key={label} accessible style={styles.statement}>
-              <Icon size={22} color={theme.colors.accent} />
-              <RowText label={label} description={description} />
-            </View>
-          ))}
-        </RowCard>
-        <Section label="Not medical advice">
-          <Card>
-            <Body>
-              Freshreps offers general fitness guidance and is not medical advice. Ask a doctor before you start if you
-              are pregnant, injured or have a health condition. Stop if you feel pain, dizziness or chest discomfort.
-            </Body>
-          </Card>
-        </Section>
-        <Section label="Licences">
-          {LICENCES.map(({ name, summary, credits, terms }) => (
-            <DisclosureCard key={name} label={name} summary={summary}>
-              <View style={styles.licence}>
-                <Caption tone="primary">{credits.join('\n')}</Caption>
-                <Caption>{terms}</Caption>
+        <Deferred>
+          <RowCard>
+            {PRIVACY_STATEMENTS.map(({ icon: Icon, label, description }) => (
+              <View key={label} accessible style={styles.statement}>
+                <Icon size={22} color={theme.colors.accent} />
+                <RowText label={label} description={description} />
               </View>
-            </DisclosureCard>
-          ))}
-        </Section>
+            ))}
+          </RowCard>
+          <Section label="Not medical advice">
+            <Card>
+              <Body>
+                Freshreps offers general fitness guidance and is not medical advice. Ask a doctor before you start if
+                you are pregnant, injured or have a health condition. Stop if you feel pain, dizziness or chest
+                discomfort.
+              </Body>
+            </Card>
+          </Section>
+          <Section label="Licences">
+            {LICENCES.map(({ name, summary, credits, terms }) => (
+              <DisclosureCard key={name} label={name} summary={summary}>
+                <View style={styles.licence}>
+                  <Caption tone="primary">{credits.join('\n')}</Caption>
+                  <Caption>{terms}</Caption>
+                </View>
+              </DisclosureCard>
+            ))}
+          </Section>
+        </Deferred>
       </ScrollContent>
     </Screen>
   )

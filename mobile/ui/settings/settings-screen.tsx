@@ -5,6 +5,7 @@ import { useAppSettings, useUpdateAppSettings } from '@/mobile/ui/data/use-app-s
 import { useExcludedIds } from '@/mobile/ui/data/use-exercises'
 import { SegmentedControl } from '@/mobile/ui/ds/controls/segmented-control'
 import { SwitchRow } from '@/mobile/ui/ds/controls/switch-row'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
 import { Section } from '@/mobile/ui/ds/layout/section'
@@ -23,29 +24,31 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <TopBar onBack={navigation.goBack} />
       <ScrollContent>
         <ScreenHeader title="Settings" subtitle="Make it yours" />
-        <CueSection />
-        <GetReadySection />
-        <VideoSection />
-        <Section label="Exercises">
-          <RowCard>
-            <LinkRow
-              label="Excluded exercises"
-              description={excludedCount === 0 ? 'None' : formatCount(excludedCount, 'exercise')}
-              onPress={() => navigation.navigate('ExcludedExercises')}
-            />
-          </RowCard>
-        </Section>
-        <HealthSettingsSection />
-        <BackupSection />
-        <Section label="About">
-          <RowCard>
-            <LinkRow
-              label="Privacy and licences"
-              description="No account, no tracking"
-              onPress={() => navigation.navigate('Privacy')}
-            />
-          </RowCard>
-        </Section>
+        <Deferred>
+          <CueSection />
+          <GetReadySection />
+          <VideoSection />
+          <Section label="Exercises">
+            <RowCard>
+              <LinkRow
+                label="Excluded exercises"
+                description={excludedCount === 0 ? 'None' : formatCount(excludedCount, 'exercise')}
+                onPress={() => navigation.navigate('ExcludedExercises')}
+              />
+            </RowCard>
+          </Section>
+          <HealthSettingsSection />
+          <BackupSection />
+          <Section label="About">
+            <RowCard>
+              <LinkRow
+                label="Privacy and licences"
+                description="No account, no tracking"
+                onPress={() => navigation.navigate('Privacy')}
+              />
+            </RowCard>
+          </Section>
+        </Deferred>
       </ScrollContent>
     </Screen>
   )

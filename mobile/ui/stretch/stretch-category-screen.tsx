@@ -8,6 +8,7 @@ import { theme } from '@/mobile/theme/theme'
 import { ExercisePoster } from '@/mobile/ui/components/exercise-poster'
 import { useStartExercises } from '@/mobile/ui/components/use-start-exercises'
 import { Touchable } from '@/mobile/ui/ds/buttons/touchable'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { layoutStyles, Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
 import { Card } from '@/mobile/ui/ds/surfaces/card'
@@ -27,9 +28,11 @@ export function StretchCategoryScreen({ navigation, route }: ScreenProps<'Stretc
       <TopBar onBack={() => navigation.goBack()} />
       <ScrollContent>
         <ScreenHeader title={stretchCategoryDetails[category].name} subtitle={formatCount(plans.length, 'session')} />
-        {plans.map(plan => (
-          <SessionCard key={plan.id} plan={plan} />
-        ))}
+        <Deferred>
+          {plans.map(plan => (
+            <SessionCard key={plan.id} plan={plan} />
+          ))}
+        </Deferred>
       </ScrollContent>
     </Screen>
   )

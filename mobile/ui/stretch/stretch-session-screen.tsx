@@ -6,6 +6,7 @@ import { POSITION_CHANGE_SEC } from '@/mobile/domain/fixed-routine'
 import { ExerciseRow } from '@/mobile/ui/components/exercise-row'
 import { useStartExercises } from '@/mobile/ui/components/use-start-exercises'
 import { PrimaryButton } from '@/mobile/ui/ds/buttons/buttons'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { ScreenHeader, TopBar } from '@/mobile/ui/ds/layout/headers'
 import { Footer, layoutStyles, Screen, ScrollContent } from '@/mobile/ui/ds/layout/screen'
 import { Section } from '@/mobile/ui/ds/layout/section'
@@ -38,21 +39,23 @@ export function StretchSessionScreen({ navigation, route }: ScreenProps<'Stretch
           />
           <Body tone="secondary">{plan.description}</Body>
         </Card>
-        <Section label="Stretches">
-          <RowCard>
-            {plan.stretches.map(stretch => (
-              <ExerciseRow
-                key={stretch.id}
-                exercise={stretch}
-                onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: stretch.id })}
-              >
-                <Numeral>{formatClock(stretch.defaultSec)}</Numeral>
-              </ExerciseRow>
-            ))}
-          </RowCard>
-          <Caption>You get {POSITION_CHANGE_SEC} seconds to change position between stretches.</Caption>
-        </Section>
-        <OfflineDownloadCard exercises={plan.stretches} />
+        <Deferred>
+          <Section label="Stretches">
+            <RowCard>
+              {plan.stretches.map(stretch => (
+                <ExerciseRow
+                  key={stretch.id}
+                  exercise={stretch}
+                  onPress={() => navigation.navigate('ExerciseDetail', { exerciseId: stretch.id })}
+                >
+                  <Numeral>{formatClock(stretch.defaultSec)}</Numeral>
+                </ExerciseRow>
+              ))}
+            </RowCard>
+            <Caption>You get {POSITION_CHANGE_SEC} seconds to change position between stretches.</Caption>
+          </Section>
+          <OfflineDownloadCard exercises={plan.stretches} />
+        </Deferred>
       </ScrollContent>
       <Footer>
         <PrimaryButton

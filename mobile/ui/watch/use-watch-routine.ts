@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useSuspenseQuery } from '@tanstack/react-query'
-import { useCallback, useEffect } from 'react'
+import { useCallback, useDeferredValue, useEffect } from 'react'
 import { create } from 'zustand'
 
 import { createWorkout } from '@/mobile/domain/playback/workout'
@@ -28,7 +28,7 @@ export function clearWatchRoutine(routineId: string): void {
 export function useWatchRoutineSync(): void {
   const { watch } = usePorts()
   const { draft } = useSuspenseQuery(useTRPC().generator.getState.queryOptions()).data
-  const routine = useOpenedRoutine(state => state.routine) ?? draft
+  const routine = useDeferredValue(useOpenedRoutine(state => state.routine) ?? draft)
   const exercises = useExerciseMap()
   const { getReadySec, haptics } = useAppSettings()
 

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { theme } from '@/mobile/theme/theme'
 import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
+import { Deferred } from '@/mobile/ui/ds/layout/deferred'
 import { Caption, Heading } from '@/mobile/ui/ds/typography/text'
 
 type SheetProps = PropsWithChildren<{ title: string; subtitle?: string; onClose: () => void }>
@@ -17,7 +18,22 @@ const DISMISS_DISTANCE = 80
 const DISMISS_VELOCITY = 800
 
 /** A bottom sheet, open while mounted. Dragging its header down, the backdrop and Android back close it. */
-export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+export function Sheet(props: SheetProps): ReactNode {
+  const { title, onClose } = props
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.overlay}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Deferred>
+          <SlidingPanel {...props} />
+        </Deferred>
+      </GestureHandlerRootView>
+    </Modal>
+  )
+}
+
+function SlidingPanel({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets()
   const offsetY = useSharedValue(useWindowDimensions().height / 2)
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }))
@@ -32,32 +48,26 @@ export function Sheet({ title, subtitle, onClose, children }: SheetProps): React
     })
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      {/* On Android a modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.overlay}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-          <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
-              <View style={styles.handle} />
-              <View style={styles.titleRow}>
-                <View style={styles.titleText}>
-                  <Heading>{title}</Heading>
-                  {subtitle !== undefined && <Caption>{subtitle}</Caption>}
-                </View>
-                <IconButton label="Close" icon={X} tone="secondary" onPress={onClose} />
-              </View>
+    <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+      <GestureDetector gesture={dragGesture}>
+        <View style={styles.header}>
+          <View style={styles.handle} />
+          <View style={styles.titleRow}>
+            <View style={styles.titleText}>
+              <Heading>{title}</Heading>
+              {subtitle !== undefined && <Caption>{subtitle}</Caption>}
             </View>
-          </GestureDetector>
-          <ScrollView
-            tabIndex={0}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + theme.spacing.lg }]}
-          >
-            {children}
-          </ScrollView>
-        </Animated.View>
-      </GestureHandlerRootView>
-    </Modal>
+            <IconButton label="Close" icon={X} tone="secondary" onPress={onClose} />
+          </View>
+        </View>
+      </GestureDetector>
+      <ScrollView
+        tabIndex={0}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + theme.spacing.lg }]}
+      >
+        {children}
+      </ScrollView>
+    </Animated.View>
   )
 }
 
