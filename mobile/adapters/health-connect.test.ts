@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { createHealthConnectAdapter } from '@/mobile/adapters/health-connect'
 import { createHealthWorkout } from '@/mobile/domain/health/health-workout'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 
 const { healthConnect, storedItems } = vi.hoisted(() => ({
   storedItems: new Map<string, string>(),

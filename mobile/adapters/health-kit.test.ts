@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it, vi } from 'vitest'
 
 import { createHealthKitAdapter } from '@/mobile/adapters/health-kit'
 import { createHealthWorkout } from '@/mobile/domain/health/health-workout'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 
 const { healthKit, openURL } = vi.hoisted(() => ({
   openURL: vi.fn(),

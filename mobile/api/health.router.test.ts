@@ -2,7 +2,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest'
 
 import { upsertSession, selectSession } from '@/mobile/db/session.dao'
 import type { Session } from '@/mobile/domain/session'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 import { createTestApi, failWrites } from '@/test/support/test-api'
 
 async function createApiWithSession(overrides: Partial<Session> = {}) {

@@ -82,6 +82,7 @@ test('the last used settings are restored after a restart', async () => {
   const ports = await renderApp()
   await pressControl('radio', 'Advanced')
   await pressButton('Generate')
+  await screen.findByLabelText('Open last workout', { includeHiddenElements: true })
   screen.unmount()
   await renderApp(ports)
   expect(screen.getByRole('radio', { name: 'Advanced' })).toBeChecked()

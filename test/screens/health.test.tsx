@@ -4,8 +4,8 @@ import { Linking } from 'react-native'
 
 import { upsertSession } from '@/mobile/db/session.dao'
 import { setAppState } from '@/test/support/app-state'
-import { createEligibleSession } from '@/test/support/health-session'
 import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { createEligibleSession } from '@/test/support/session'
 import { createTestApi } from '@/test/support/test-api'
 import { createTestPorts, type TestPorts } from '@/test/support/test-ports'
 

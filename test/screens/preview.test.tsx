@@ -179,3 +179,12 @@ test('a routine with no playable step cannot start and says why', async () => {
   expect(screen.getByRole('button', { name: 'Start' })).toBeDisabled()
   expect(screen.getByText(/nothing to play/)).toBeOnTheScreen()
 })
+
+test('an old draft is saved with the date of the save', async () => {
+  const { api } = await openDraft({ ...blocksDraft, createdAt: '2020-01-01T00:00:00.000Z' })
+  const beforeSaveMs = Date.now()
+  await saveAs('Leg day')
+  await screen.findByText('Saved')
+  const [savedRoutine] = (await api.routines.list({})).rows
+  expect(Date.parse(savedRoutine.createdAt)).toBeGreaterThanOrEqual(beforeSaveMs)
+})

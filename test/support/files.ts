@@ -4,7 +4,7 @@ import type { Exercise } from '@/mobile/domain/exercise'
 import type { Routine } from '@/mobile/domain/routine'
 import type { Session } from '@/mobile/domain/session'
 import { createExercise, createRoutine } from '@/test/support/factories'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 
 export function createCustomExerciseFixture(id: string, overrides: Partial<Exercise> = {}): Exercise {
   return createExercise({ id, name: id, isCustom: true, ...overrides })

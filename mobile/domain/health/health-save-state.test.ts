@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
 import { getHealthSaveState } from '@/mobile/domain/health/health-save-state'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 
 describe('getHealthSaveState', () => {
   it.each([

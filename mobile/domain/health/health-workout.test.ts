@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest'
 
 import { createHealthWorkout } from '@/mobile/domain/health/health-workout'
 import { createSettings } from '@/test/support/factories'
-import { createEligibleSession } from '@/test/support/health-session'
+import { createEligibleSession } from '@/test/support/session'
 
 describe('createHealthWorkout', () => {
   it('excludes a long pause from the interval', () => {

@@ -80,8 +80,8 @@ function ExerciseDetail({ exercise, onDelete }: { exercise: Exercise; onDelete: 
     <>
       <ScrollContent>
         <ScreenHeader title={exercise.name} subtitle={describeType(exercise)} />
-        <ExerciseDemo exercise={exercise} hasCuesBelow style={exercise.isCustom ? styles.placeholder : styles.demo} />
         <Deferred>
+          <ExerciseDemo exercise={exercise} hasCuesBelow style={exercise.isCustom ? styles.placeholder : styles.demo} />
           {exercise.cues !== '' && (
             <Section label={exercise.isCustom ? 'Your notes' : 'How to do it'}>
               <CueList exercise={exercise} />

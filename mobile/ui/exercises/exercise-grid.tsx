@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list'
-import { memo, type ReactNode, useEffect, useRef } from 'react'
+import { type ReactNode, useEffect, useRef } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 
 import type { Exercise } from '@/mobile/domain/exercise'
@@ -18,7 +18,7 @@ type ExerciseGridProps = {
 const MAX_TWO_COLUMN_FONT_SCALE = 1.35
 const POSTER_TO_SCREEN_RATIO = 0.35
 
-export const ExerciseGrid = memo(function ExerciseGrid({ exercises, criteria }: ExerciseGridProps): ReactNode {
+export function ExerciseGrid({ exercises, criteria }: ExerciseGridProps): ReactNode {
   const excludedIds = useExcludedIds()
   const { width, fontScale } = useWindowDimensions()
   const listRef = useRef<FlashListRef<Exercise>>(null)
@@ -45,7 +45,7 @@ export const ExerciseGrid = memo(function ExerciseGrid({ exercises, criteria }: 
       )}
     />
   )
-})
+}
 
 const styles = StyleSheet.create({
   // The margin of a card completes the screen margin.

@@ -1,6 +1,6 @@
 import History from 'lucide-react-native/icons/history'
 import Settings from 'lucide-react-native/icons/settings'
-import { type ReactNode, useCallback, useMemo, useState } from 'react'
+import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { planRoutine } from '@/mobile/domain/generator/plan-routine'
@@ -24,13 +24,13 @@ export function GenerateScreen(): ReactNode {
   const exercises = useCandidateExercises()
   const { lastSettings, lastDraft, createDraft, generateDraft, storeDraft } = useGenerator()
   const [settings, setSettings] = useState(lastSettings)
-  const plan = useMemo(() => planRoutine({ settings, exercises }), [settings, exercises])
-  const updateSettings = useCallback(
-    (changes: Partial<GeneratorSettings>) => setSettings(current => ({ ...current, ...changes })),
-    [],
-  )
+  const plan = planRoutine({ settings, exercises })
   const getNextDraft = useNextDraft(settings, createDraft)
   useTabPreloading()
+
+  function updateSettings(changes: Partial<GeneratorSettings>): void {
+    setSettings(current => ({ ...current, ...changes }))
+  }
 
   function openPreview(routine: Routine | null): void {
     if (routine) navigation.navigate('Preview', { routine })

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { DIFFICULTIES } from '@/mobile/domain/exercise'
@@ -19,11 +19,7 @@ import { TimerStylePicker } from '@/mobile/ui/generate/timer-style-picker'
 import { TimingCard } from '@/mobile/ui/generate/timing-card'
 import { DIFFICULTY_LABELS, GOAL_LABELS } from '@/mobile/ui/text/labels'
 
-/** Memoized, so that storing a draft does not render it again while Preview opens. */
-export const GeneratorForm = memo(function GeneratorForm({
-  plan,
-  ...props
-}: SettingsProps & { plan: RoutinePlan }): ReactNode {
+export function GeneratorForm({ plan, ...props }: SettingsProps & { plan: RoutinePlan }): ReactNode {
   const { settings, onChange } = props
   const isBlocks = settings.timerStyle === 'blocks'
   const computedMinutes = plan.ok ? Math.ceil(plan.mainSec / 60) : 0
@@ -63,6 +59,7 @@ export const GeneratorForm = memo(function GeneratorForm({
           <SettingSlider setting="rounds" {...props} />
         </Card>
       )}
+      {/* These are below the fold, so the launch does not wait for them. */}
       <Deferred>
         <TimingCard {...props} />
         <Section label="Equipment">
@@ -91,7 +88,7 @@ export const GeneratorForm = memo(function GeneratorForm({
       </Deferred>
     </>
   )
-})
+}
 
 const styles = StyleSheet.create({
   sliderCard: { gap: 0, paddingTop: theme.spacing.sm, paddingBottom: theme.spacing.xs },

@@ -7,7 +7,7 @@ import type { Generator } from '@/mobile/ui/generate/use-generator'
 import { useStackNavigation } from '@/mobile/ui/root/routes'
 
 /** Longer than a screen transition, and restarted by each change of the settings. */
-export const DRAFT_PRELOAD_DELAY_MS = 400
+const DRAFT_PRELOAD_DELAY_MS = 400
 
 /**
  * Draws the next draft ahead of the tap and preloads Preview with it. Returns a function that gets that draft, or null

@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { listStepExercises, type Routine } from '@/mobile/domain/routine'
@@ -14,7 +14,7 @@ import { OfflineDownloadCard } from '@/mobile/ui/video/download-cards'
 
 type StepListProps = { routine: Routine; onStepPress: (row: StepRowData) => void }
 
-export const StepList = memo(function StepList({ routine, onStepPress }: StepListProps): ReactNode {
+export function StepList({ routine, onStepPress }: StepListProps): ReactNode {
   const exerciseMap = useExerciseMap()
   const rows = createPreviewRows(routine.steps, exerciseMap)
   const exercises = listStepExercises(routine.steps, exerciseMap)
@@ -43,7 +43,7 @@ export const StepList = memo(function StepList({ routine, onStepPress }: StepLis
       }
     />
   )
-})
+}
 
 const styles = StyleSheet.create({
   heading: { paddingTop: theme.spacing.lg, paddingBottom: theme.spacing.sm },

@@ -10,12 +10,17 @@ type MultiSelectChipsProps<Option> = {
   /** In the order in which the options were selected. */
   value: readonly Option[]
   onChange: (value: Option[]) => void
+  /** Adds a first chip with this label, which stands for the empty selection. */
+  emptyLabel?: string
 }
 
 export function MultiSelectChips<Option extends string | number>(props: MultiSelectChipsProps<Option>): ReactNode {
-  const { label, options, getOptionLabel, value, onChange } = props
+  const { label, options, getOptionLabel, value, onChange, emptyLabel } = props
   return (
     <ChipGroup label={label}>
+      {emptyLabel !== undefined && (
+        <Chip label={emptyLabel} isSelected={value.length === 0} onPress={() => onChange([])} />
+      )}
       {options.map(option => (
         <Chip
           key={option}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import type { ReactNode } from 'react'
+import type { PropsWithChildren, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { theme } from '@/mobile/theme/theme'
@@ -19,35 +19,37 @@ export function RowText({ label, description, tone }: RowTextProps): ReactNode {
   )
 }
 
-/** A row that performs an action, in a sheet or a `RowCard`. */
-export function ActionRow({ icon: Icon, onPress, disabled, ...text }: RowProps & { icon: LucideIcon }): ReactNode {
+function RowButton({ label, description, onPress, disabled, children }: PropsWithChildren<RowProps>): ReactNode {
   return (
     <Touchable
-      label={text.label}
-      accessibilityHint={text.description}
+      label={label}
+      accessibilityHint={description}
       onPress={onPress}
       disabled={disabled}
       style={rowStyles.row}
     >
-      <Icon size={22} color={TONE_COLORS[text.tone ?? 'accent']} />
-      <RowText {...text} />
+      {children}
     </Touchable>
   )
 }
 
-/** A row that opens another screen. */
-export function LinkRow({ onPress, disabled, ...text }: RowProps): ReactNode {
+/** A row that performs an action, in a sheet or a `RowCard`. */
+export function ActionRow({ icon: Icon, ...row }: RowProps & { icon: LucideIcon }): ReactNode {
   return (
-    <Touchable
-      label={text.label}
-      accessibilityHint={text.description}
-      onPress={onPress}
-      disabled={disabled}
-      style={rowStyles.row}
-    >
-      <RowText {...text} />
+    <RowButton {...row}>
+      <Icon size={22} color={TONE_COLORS[row.tone ?? 'accent']} />
+      <RowText {...row} />
+    </RowButton>
+  )
+}
+
+/** A row that opens another screen. */
+export function LinkRow(row: RowProps): ReactNode {
+  return (
+    <RowButton {...row}>
+      <RowText {...row} />
       <ChevronRight size={20} color={theme.colors.textSecondary} />
-    </Touchable>
+    </RowButton>
   )
 }
 
