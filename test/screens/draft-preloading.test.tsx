@@ -1,7 +1,8 @@
 import { expect, jest, test } from '@jest/globals'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo, Platform } from 'react-native'
 
-import { createRoutine, createSteps } from '@/test/support/factories'
+import { createRoutine, createSettings, createSteps } from '@/test/support/factories'
 import { openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 import { createTestApi } from '@/test/support/test-api'
 
@@ -22,6 +23,18 @@ async function renderAppWithPreloadedDraft() {
 test('a preloaded draft is hidden from screen readers', async () => {
   await renderAppWithPreloadedDraft()
   expect(screen.queryByLabelText(FIRST_STEP)).toBeNull()
+})
+
+test('a preloaded draft does not repeat the announcement of a warning', async () => {
+  const { api, ports } = await createTestApi()
+  await api.generator.storeDraft(
+    createRoutine({ settings: createSettings({ focusAreas: ['chest'], totalMinutes: 90 }) }),
+  )
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear()
+  await renderApp(ports)
+  await waitForPreloadedDraft()
+  expect(screen.getAllByText(/Few exercises match/, { includeHiddenElements: true })).toHaveLength(2)
+  expect(announce).toHaveBeenCalledTimes(Platform.OS === 'ios' ? 1 : 0)
 })
 
 test('a preloaded draft is neither stored nor in the variety history', async () => {

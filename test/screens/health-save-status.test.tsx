@@ -1,4 +1,5 @@
 import { afterEach, expect, jest, test } from '@jest/globals'
+import { NavigationContainer } from '@react-navigation/native'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { act, render, screen } from '@testing-library/react-native'
 import { eq } from 'drizzle-orm'
@@ -32,7 +33,7 @@ async function renderStatus(options: { session?: Partial<Session>; health?: Part
       <PortsContext value={ports}>
         <QueryClientProvider client={queryClient}>
           <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
-            {children}
+            <NavigationContainer>{children}</NavigationContainer>
           </TRPCProvider>
         </QueryClientProvider>
       </PortsContext>

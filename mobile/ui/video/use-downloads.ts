@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { useDeferredValue } from 'react'
 
 import { getVideoUrl } from '@/mobile/domain/downloads/video'
 import type { DownloadSummary } from '@/mobile/domain/downloads/video-download'
@@ -11,12 +13,20 @@ import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
 const POLL_INTERVAL_MS = 250
 const UNCACHED = { gcTime: 0, staleTime: 0 }
 
-/** Undefined until it has loaded. Call it in a leaf component: it changes at every poll. */
+/**
+ * Undefined until it has loaded. Call it in a leaf component: it changes at every poll.
+ * It is updated only while the screen is focused, so a covered or preloaded screen does not poll.
+ */
 export function useDownloadSummary(exerciseIds: string[]): DownloadSummary | undefined {
+  const enabled = useDeferredValue(useIsFocused())
   return useQuery(
     useTRPC().downloads.getSummary.queryOptions(
       { exerciseIds },
-      { ...UNCACHED, refetchInterval: ({ state }) => state.data?.status === 'downloading' && POLL_INTERVAL_MS },
+      {
+        ...UNCACHED,
+        enabled,
+        refetchInterval: ({ state }) => state.data?.status === 'downloading' && POLL_INTERVAL_MS,
+      },
     ),
   ).data
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native'
 import { useEffect } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 
@@ -7,9 +8,13 @@ export function announceMessage(message: string): void {
   else AccessibilityInfo.announceForAccessibility(message)
 }
 
-/** Announces `message` on iOS, which ignores `aria-live`. Call it beside an element that has that prop. */
+/**
+ * Announces `message` on iOS, which ignores `aria-live`. Call it beside an element that has that prop.
+ * A covered or preloaded screen stays silent until it is focused.
+ */
 export function useLiveRegion(message: string | undefined): void {
+  const isFocused = useIsFocused()
   useEffect(() => {
-    if (Platform.OS === 'ios' && message !== undefined) announceMessage(message)
-  }, [message])
+    if (Platform.OS === 'ios' && isFocused && message !== undefined) announceMessage(message)
+  }, [isFocused, message])
 }
