@@ -71,6 +71,15 @@ test('a short Add-On offers a work time that fills the target, in one tap', asyn
   expect(screen.getByLabelText(/^Length (1[89]:\d\d|20:00),/)).toBeOnTheScreen()
 })
 
+test('a long pyramid offers a work time that lowers its peak, in one tap', async () => {
+  await renderApp()
+  await pressControl('radio', 'Pyramid')
+  setSlider('Time', 30)
+  expect(screen.getByText(/The longest step is 3:04/)).toBeOnTheScreen()
+  await pressButton('Use 15 sec work')
+  expect(screen.queryByText(/The longest step/)).toBeNull()
+})
+
 test('a small pool shows a warning before the tap', async () => {
   await renderApp()
   await pressControl('checkbox', 'Chest')

@@ -13,6 +13,8 @@ test('Generate', async ({ page }) => {
   await captureState(page, 'generate')
   await setWorkoutOptions(page, { choices: ['Add-On'], sliders: { Time: 20 } })
   await captureState(page, 'generate-suggestion')
+  await setWorkoutOptions(page, { choices: ['Pyramid'], sliders: { Time: 45 } })
+  await captureState(page, 'generate-long-pyramid')
   await setWorkoutOptions(page, { choices: ['Fat Burn', 'Repeating Blocks'], sliders: { 'Block size': 2, Rest: 30 } })
   await captureState(page, 'generate-no-routine')
   await setWorkoutOptions(page, { chips: ['Dumbbells', 'Arms'], switches: ['Warm-up', 'No jumping'] })

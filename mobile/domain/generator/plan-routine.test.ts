@@ -59,40 +59,64 @@ describe('total', () => {
   })
 })
 
-describe('suggested work time', () => {
+describe('suggested work time for a ladder', () => {
   it.each([
     ['addon', 38, 1198],
     ['addon_takeaway', 28, 1180],
   ])('for a short 20-minute %s is the nearest that fills the target', (timerStyle, exerciseSec, mainSec) => {
     const settings = { timerStyle, totalMinutes: 20 }
-    expect(createPlan(settings).suggestedExerciseSec).toBe(exerciseSec)
+    expect(createPlan(settings).suggestion.exerciseSec).toBe(exerciseSec)
     expect(createPlan({ ...settings, exerciseSec }).mainSec).toBe(mainSec)
   })
 
   it('is null when the ladder is exactly 10% short', () => {
     const plan = createPlan({ timerStyle: 'addon', totalMinutes: 10, exerciseSec: 54, restSec: 0 })
-    expect(plan).toMatchObject({ mainSec: 540, suggestedExerciseSec: null })
+    expect(plan).toMatchObject({ mainSec: 540, suggestion: null })
   })
 
-  it('is null for the other timer styles', () => {
+  it('is null for Standard', () => {
     expect(createPlan({ totalMinutes: 5, exerciseSec: 180 })).toMatchObject({
       mainSec: 180,
-      suggestedExerciseSec: null,
+      suggestion: null,
     })
   })
 
   it('lengthens the steps when the pool caps the height', () => {
     const focusAreas = ['chest', 'core', 'legs']
     const settings = { focusAreas, timerStyle: 'addon', totalMinutes: 10, exerciseSec: 60 }
-    expect(createPlan(settings, createOnePerArea(focusAreas)).suggestedExerciseSec).toBe(83)
+    expect(createPlan(settings, createOnePerArea(focusAreas)).suggestion.exerciseSec).toBe(83)
   })
 
   it('is the longest work time when the pool is too small to fill the target', () => {
-    expect(createPlan({ timerStyle: 'addon', totalMinutes: 90 }, createPool('legs', 3)).suggestedExerciseSec).toBe(180)
+    expect(createPlan({ timerStyle: 'addon', totalMinutes: 90 }, createPool('legs', 3)).suggestion.exerciseSec).toBe(
+      180,
+    )
   })
 
   it('is null when no work time does better', () => {
     const plan = createPlan({ timerStyle: 'addon', totalMinutes: 90, exerciseSec: 180 }, createPool('legs', 3))
-    expect(plan.suggestedExerciseSec).toBeNull()
+    expect(plan.suggestion).toBeNull()
+  })
+})
+
+describe('suggested work time for a pyramid', () => {
+  it('is the longest that brings the peak down to 2 minutes', () => {
+    expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 30 }).suggestion).toEqual({
+      reason: 'long_peak',
+      exerciseSec: 15,
+      peakSec: 184,
+    })
+  })
+
+  it('is null when the peak is within 2:30', () => {
+    expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 20 }).suggestion).toBeNull()
+  })
+
+  it('is the shortest when no work time brings the peak down to 2 minutes', () => {
+    expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 90 }).suggestion.exerciseSec).toBe(10)
+  })
+
+  it('is null when the work time is already the shortest', () => {
+    expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 90, exerciseSec: 10, restSec: 0 }).suggestion).toBeNull()
   })
 })

@@ -2,7 +2,7 @@ import type { Exercise } from '@/mobile/domain/exercise'
 import type { FailedResult, GeneratorWarning } from '@/mobile/domain/generator/generator-issues'
 import { createRoutineLayout } from '@/mobile/domain/generator/routine-layout'
 import { estimateStretchDuration } from '@/mobile/domain/generator/stretch-phase'
-import { suggestExerciseSec } from '@/mobile/domain/generator/suggest-work-time'
+import { suggestWorkTime, type WorkTimeSuggestion } from '@/mobile/domain/generator/suggest-work-time'
 import type { GeneratorSettings } from '@/mobile/domain/generator-settings'
 
 type PlanInput = {
@@ -24,8 +24,7 @@ type SuccessfulPlan = {
   /** False when the total depends on which stretches are drawn. */
   isTotalExact: boolean
   warnings: GeneratorWarning[]
-  /** For a ladder that is over 10% short of the target, a work time that fills it better. */
-  suggestedExerciseSec: number | null
+  suggestion: WorkTimeSuggestion | null
 }
 
 export type RoutinePlan = SuccessfulPlan | FailedResult
@@ -46,6 +45,6 @@ export function planRoutine({ settings, exercises }: PlanInput): RoutinePlan {
     totalSec: warmupEstimate.durationSec + layout.mainSec + cooldownEstimate.durationSec,
     isTotalExact: warmupEstimate.isExact && cooldownEstimate.isExact,
     warnings: layout.warnings,
-    suggestedExerciseSec: suggestExerciseSec(settings, layout),
+    suggestion: suggestWorkTime(settings, layout),
   }
 }

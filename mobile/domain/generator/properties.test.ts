@@ -125,12 +125,12 @@ describe.each([
     })
   })
 
-  it('suggests only a work time that gives a longer routine', () => {
+  it('suggests for a ladder only a work time that gives a longer routine', () => {
     const property = fc.property(settingsArbitrary, exercisesArbitrary, (settings, exercises) => {
       const plan = planRoutine({ settings, exercises })
-      fc.pre(plan.ok && plan.suggestedExerciseSec !== null)
+      fc.pre(plan.ok && plan.suggestion?.reason === 'short_ladder')
       const suggestedPlan = planRoutine({
-        settings: { ...settings, exerciseSec: plan.suggestedExerciseSec },
+        settings: { ...settings, exerciseSec: plan.suggestion.exerciseSec },
         exercises,
       })
       expect(suggestedPlan.mainSec).toBeGreaterThan(plan.mainSec)

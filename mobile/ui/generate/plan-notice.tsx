@@ -19,14 +19,19 @@ export function PlanNotice({ plan, settings, onChange }: SettingsProps & { plan:
     )
   }
 
-  const { suggestedExerciseSec, mainSec, warnings } = plan
-  if (suggestedExerciseSec !== null) {
+  const { suggestion, mainSec, warnings } = plan
+  if (suggestion) {
+    const { exerciseSec } = suggestion
+    const message =
+      suggestion.reason === 'long_peak'
+        ? `The longest step is ${formatClock(suggestion.peakSec)}, which only easy exercises can fill.`
+        : `This fills ${formatClock(mainSec)} of your ${settings.totalMinutes} minutes.`
     return (
       <View style={styles.container}>
-        <Notice tone="accent" message={`This fills ${formatClock(mainSec)} of your ${settings.totalMinutes} minutes.`}>
+        <Notice tone="accent" message={message}>
           <TextButton
-            label={`Use ${suggestedExerciseSec} sec work`}
-            onPress={() => onChange({ exerciseSec: suggestedExerciseSec })}
+            label={`Use ${exerciseSec} sec work`}
+            onPress={() => onChange({ exerciseSec })}
             style={styles.action}
           />
         </Notice>
