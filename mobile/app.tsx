@@ -10,6 +10,7 @@ import { PortsContext } from '@/mobile/ui/data/ports-context'
 import { StoredDataProvider } from '@/mobile/ui/data/stored-data-provider'
 import { ToastHost } from '@/mobile/ui/ds/feedback/toast'
 import { HealthRationaleHandler } from '@/mobile/ui/health/health-rationale-handler'
+import { AudioSession } from '@/mobile/ui/player/audio-session'
 import { ResumePrompt } from '@/mobile/ui/player/resume-prompt'
 import { StackNavigator } from '@/mobile/ui/root/stack-navigator'
 import type { AppRuntime } from '@/mobile/ui/root/start-app'
@@ -40,6 +41,7 @@ function StartedApp({ ports, queryClient, trpcClient, interruptedWorkout }: AppR
       <QueryClientProvider client={queryClient}>
         <TRPCProvider trpcClient={trpcClient} queryClient={queryClient}>
           <StoredDataProvider>
+            <AudioSession />
             <StackNavigator>
               <HealthRationaleHandler />
               <WatchBridge />

@@ -51,7 +51,7 @@ function createTonePlayer(tone: number): AudioPlayer {
 
 /** Configures the audio session and preloads one player per tone. The players live as long as the process. */
 export function createCueAdapter(): CuePort {
-  // The default iOS category stops other apps' audio, and a video can play before the Player configures the session.
+  // The default iOS category stops other apps' audio, and the stored setting is not loaded yet.
   void configureAudio({ playInSilentMode: false })
   const players = mapValues(TONES, createTonePlayer)
   return {

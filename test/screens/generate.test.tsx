@@ -1,8 +1,9 @@
-import { expect, test } from '@jest/globals'
+import { expect, jest, test } from '@jest/globals'
 import Slider from '@react-native-community/slider'
 import { fireEvent, screen } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 
-import { getControl, pressButton, pressControl, renderApp } from '@/test/support/render-app'
+import { getControl, openTab, pressButton, pressControl, renderApp } from '@/test/support/render-app'
 
 function setSlider(label, value) {
   fireEvent(screen.getByLabelText(label).findByType(Slider), 'valueChange', value)
@@ -85,6 +86,16 @@ test('a small pool shows a warning before the tap', async () => {
   await pressControl('checkbox', 'Chest')
   setSlider('Time', 90)
   expect(screen.getByText(/Few exercises match, so some repeat/)).toBeOnTheScreen()
+})
+
+test('a warning is not announced again after a visit to another screen', async () => {
+  await renderApp()
+  await pressControl('checkbox', 'Chest')
+  setSlider('Time', 90)
+  const announce = jest.mocked(AccessibilityInfo.announceForAccessibilityWithOptions).mockClear()
+  await openTab('Stretch')
+  await openTab('Generate')
+  expect(announce).not.toHaveBeenCalled()
 })
 
 test('the last used settings are restored after a restart', async () => {

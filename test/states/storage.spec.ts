@@ -4,18 +4,13 @@ import { clickButton, getButton, openApp, openTab } from '@/test/e2e/support/app
 import { generateWorkout, SHORT_WORKOUT } from '@/test/e2e/support/generate'
 import { captureState } from '@/test/states/capture-state'
 
-/** From now on, each SQL statement that names `table` fails, or never answers. */
-async function injectDatabaseFault(page, table, fault: 'fail' | 'hang') {
-  await page.evaluate(
-    ([quotedTable, shouldHang]) => {
-      const { postMessage } = Worker.prototype
-      Worker.prototype.postMessage = function (message) {
-        if (!message.data?.source?.includes(quotedTable)) return postMessage.call(this, message)
-        if (!shouldHang) postMessage.call(this, { ...message, data: { ...message.data, source: 'INVALID' } })
-      }
-    },
-    [`"${table}"`, fault === 'hang'],
-  )
+/** Runs in the page. From then on, each SQL statement that names `table` fails, or never answers. */
+function injectDatabaseFault({ table, fault }: { table: string; fault: 'fail' | 'hang' }) {
+  const { postMessage } = Worker.prototype
+  Worker.prototype.postMessage = function (message) {
+    if (!message.data?.source?.includes(`"${table}"`)) return postMessage.call(this, message)
+    if (fault === 'fail') postMessage.call(this, { ...message, data: { ...message.data, source: 'INVALID' } })
+  }
 }
 
 test('starting', async ({ page }) => {
@@ -35,8 +30,8 @@ test('a failed start', async ({ page }) => {
 })
 
 test('a list that is loading', async ({ page }) => {
+  await page.addInitScript(injectDatabaseFault, { table: 'sessions', fault: 'hang' })
   await openApp(page)
-  await injectDatabaseFault(page, 'sessions', 'hang')
   await openTab(page, 'Saved')
   await page.getByRole('radio', { name: 'History' }).click()
   await expect(page.getByRole('progressbar')).toBeVisible()
@@ -44,8 +39,8 @@ test('a list that is loading', async ({ page }) => {
 })
 
 test('a list that failed to load', async ({ page }) => {
+  await page.addInitScript(injectDatabaseFault, { table: 'sessions', fault: 'fail' })
   await openApp(page)
-  await injectDatabaseFault(page, 'sessions', 'fail')
   await openTab(page, 'Saved')
   await page.getByRole('radio', { name: 'History' }).click()
   await expect(getButton(page, 'Try again')).toBeVisible()
@@ -54,8 +49,8 @@ test('a list that failed to load', async ({ page }) => {
 
 test('failed writes', async ({ page }) => {
   await openApp(page)
-  await injectDatabaseFault(page, 'routines', 'fail')
-  await injectDatabaseFault(page, 'sessions', 'fail')
+  await page.evaluate(injectDatabaseFault, { table: 'routines', fault: 'fail' })
+  await page.evaluate(injectDatabaseFault, { table: 'sessions', fault: 'fail' })
   await generateWorkout(page, SHORT_WORKOUT)
   await captureState(page, 'write-error-toast')
   await clickButton(page, 'Save')

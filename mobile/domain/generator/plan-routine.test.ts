@@ -108,6 +108,10 @@ describe('suggested work time for a pyramid', () => {
     })
   })
 
+  it('is null when exercises already repeat', () => {
+    expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 30 }, createPool('legs', 3)).suggestion).toBeNull()
+  })
+
   it('is null when the peak is within 2:30', () => {
     expect(createPlan({ timerStyle: 'pyramid', totalMinutes: 20 }).suggestion).toBeNull()
   })

@@ -50,7 +50,10 @@ function getPeakSec(settings: GeneratorSettings): number {
   return Math.max(...getPyramidDurations(settings))
 }
 
-function suggestPyramidWorkTime(settings: GeneratorSettings): WorkTimeSuggestion | null {
+function suggestPyramidWorkTime(settings: GeneratorSettings, layout: RoutineLayout): WorkTimeSuggestion | null {
+  // A shorter work time adds steps, so more exercises would repeat.
+  if (layout.warnings.includes('pool_too_small')) return null
+
   const peakSec = getPeakSec(settings)
   const minSec = SETTING_RANGES.exerciseSec.min
   if (peakSec <= MAX_PEAK_SEC || getPeakSec({ ...settings, exerciseSec: minSec }) >= peakSec) return null
@@ -65,7 +68,7 @@ function suggestPyramidWorkTime(settings: GeneratorSettings): WorkTimeSuggestion
 export function suggestWorkTime(settings: GeneratorSettings, layout: RoutineLayout): WorkTimeSuggestion | null {
   return match(settings.timerStyle)
     .with('addon', 'addon_takeaway', () => suggestLadderWorkTime(settings, layout))
-    .with('pyramid', () => suggestPyramidWorkTime(settings))
+    .with('pyramid', () => suggestPyramidWorkTime(settings, layout))
     .with('standard', 'blocks', () => null)
     .exhaustive()
 }

@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query'
+import { notifyManager, useMutation } from '@tanstack/react-query'
 import { useState } from 'react'
 import { match } from 'ts-pattern'
 
@@ -33,7 +33,8 @@ export function useFileImport(): FileImport {
           )
           .with({ status: 'imported' }, async ({ routine }) => {
             await invalidate()
-            navigation.navigate('Preview', { routine })
+            // Queued behind the notification that gives `StoredDataProvider` the imported exercises.
+            notifyManager.schedule(() => navigation.navigate('Preview', { routine }))
             showSuccessToast('Routine imported')
           })
           .with({ status: 'restored' }, async ({ counts }) => {

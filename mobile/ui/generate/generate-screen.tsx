@@ -22,7 +22,7 @@ import { useTabPreloading } from '@/mobile/ui/root/use-tab-preloading'
 export function GenerateScreen(): ReactNode {
   const navigation = useStackNavigation()
   const exercises = useCandidateExercises()
-  const { lastSettings, lastDraft, createDraft, generateDraft, storeDraft } = useGenerator()
+  const { lastSettings, lastDraft, createDraft, createAndStoreDraft, storeDraft } = useGenerator()
   const [settings, setSettings] = useState(lastSettings)
   const plan = planRoutine({ settings, exercises })
   const getNextDraft = useNextDraft(settings, createDraft)
@@ -39,7 +39,7 @@ export function GenerateScreen(): ReactNode {
   function openNewDraft(): void {
     const nextDraft = getNextDraft()
     if (nextDraft) storeDraft(nextDraft)
-    openPreview(nextDraft ?? generateDraft(settings))
+    openPreview(nextDraft ?? createAndStoreDraft(settings))
   }
 
   return (

@@ -59,7 +59,7 @@ export function GeneratorForm({ plan, ...props }: SettingsProps & { plan: Routin
           <SettingSlider setting="rounds" {...props} />
         </Card>
       )}
-      {/* These are below the fold, so the launch does not wait for them. */}
+      {/* These are at or below the bottom edge of the screen, so the launch does not wait for them. */}
       <Deferred>
         <TimingCard {...props} />
         <Section label="Equipment">

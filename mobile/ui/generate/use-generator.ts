@@ -11,18 +11,18 @@ import { useCandidateExercises } from '@/mobile/ui/data/use-exercises'
 import { showErrorToast } from '@/mobile/ui/ds/feedback/toast'
 import { describeFailure } from '@/mobile/ui/generate/generator-messages'
 
-export type Generator = {
+export type DraftGenerator = {
   lastSettings: GeneratorSettings
   lastDraft: Routine | null
   recentRoutineExerciseIds: string[][]
-  /** Has no side effect. The function changes whenever the candidates or the variety history do. */
+  /** Draws a random draft and does not store it. The function changes whenever the candidates or the variety history do. */
   createDraft: (settings: GeneratorSettings) => { ok: true; routine: Routine } | FailedResult
-  /** Creates and stores a draft, without waiting for the write. Returns null, and shows why, when there is none. */
-  generateDraft: (settings: GeneratorSettings) => Routine | null
+  /** Does not wait for the write. Returns null, and shows why, when there is none. */
+  createAndStoreDraft: (settings: GeneratorSettings) => Routine | null
   storeDraft: (draft: Routine) => void
 }
 
-export function useGenerator(): Generator {
+export function useGenerator(): DraftGenerator {
   const trpc = useTRPC()
   const exercises = useCandidateExercises()
   const { lastSettings, draft, recentRoutineExerciseIds } = useSuspenseQuery(
@@ -30,7 +30,7 @@ export function useGenerator(): Generator {
   ).data
   const { mutate } = useMutation(trpc.generator.storeDraft.mutationOptions({ onSuccess: useInvalidate('generator') }))
 
-  const createDraft = useCallback<Generator['createDraft']>(
+  const createDraft = useCallback<DraftGenerator['createDraft']>(
     settings => {
       const result = generateRoutine({ settings, exercises, recentRoutineExerciseIds, random: Math.random })
       if (!result.ok) return result
@@ -42,11 +42,11 @@ export function useGenerator(): Generator {
   )
 
   function storeDraft(routine: Routine): void {
-    // The procedure validates its input before it yields, so it starts after the frame that answers the tap.
+    // The procedure validates its input before it yields, so it starts after the next frame.
     setTimeout(() => mutate({ ...routine, saved: false }))
   }
 
-  function generateDraft(settings: GeneratorSettings): Routine | null {
+  function createAndStoreDraft(settings: GeneratorSettings): Routine | null {
     const result = createDraft(settings)
     if (!result.ok) {
       showErrorToast(describeFailure(result, settings))
@@ -56,5 +56,5 @@ export function useGenerator(): Generator {
     return result.routine
   }
 
-  return { lastSettings, lastDraft: draft, recentRoutineExerciseIds, createDraft, generateDraft, storeDraft }
+  return { lastSettings, lastDraft: draft, recentRoutineExerciseIds, createDraft, createAndStoreDraft, storeDraft }
 }

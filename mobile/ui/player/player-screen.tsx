@@ -20,7 +20,7 @@ import { useBackgroundPause } from '@/mobile/ui/player/use-background-pause'
 import { useCuePlayer } from '@/mobile/ui/player/use-cue-player'
 import { useEndWorkout } from '@/mobile/ui/player/use-end-workout'
 import { useExitConfirmation } from '@/mobile/ui/player/use-exit-confirmation'
-import { usePlayback } from '@/mobile/ui/player/use-playback'
+import { useDisplayedStatus, usePlayback } from '@/mobile/ui/player/use-playback'
 import { useStoredPosition } from '@/mobile/ui/player/use-stored-position'
 import type { ScreenProps } from '@/mobile/ui/root/routes'
 import { ExerciseDemo } from '@/mobile/ui/video/exercise-demo'
@@ -42,8 +42,7 @@ function Player({ activeWorkout }: { activeWorkout: ActiveWorkout }): ReactNode 
   const watchLink = useWatchLink(activeWorkout, usePlayback(activeWorkout, useCuePlayer()))
   const { playback } = watchLink
   const { store, dispatch } = playback
-  // The initial state is paused only until the first effect resumes it, which must not show as a pause.
-  const status = useStore(store, state => (state === store.getInitialState() ? 'running' : state.status))
+  const status = useDisplayedStatus(store)
   const stepIndex = useStore(store, state => state.position.stepIndex)
   const isSecondSide = useStore(store, isOnSecondSide)
   const step = createStepPresentation(activeWorkout.workout, stepIndex, isSecondSide)

@@ -1,5 +1,3 @@
-import { useEffect } from 'react'
-
 import type { Cue } from '@/mobile/domain/playback/cues'
 import { usePorts } from '@/mobile/ui/data/ports-context'
 import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
@@ -7,9 +5,7 @@ import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
 /** Returns a function that plays a cue's tone and haptic, each as Settings allows. */
 export function useCuePlayer(): (cue: Cue) => void {
   const { cues } = usePorts()
-  const { sound, haptics, playInSilentMode } = useAppSettings()
-
-  useEffect(() => void cues.configureAudio({ playInSilentMode }), [cues, playInSilentMode])
+  const { sound, haptics } = useAppSettings()
 
   return cue => {
     if (sound) cues.playTone(cue)

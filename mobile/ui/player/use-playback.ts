@@ -1,8 +1,13 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
-import { createStore, type StoreApi } from 'zustand'
+import { createStore, type StoreApi, useStore } from 'zustand'
 
 import type { Cue } from '@/mobile/domain/playback/cues'
-import { type ActiveWorkout, createPlaybackState, type PlaybackState } from '@/mobile/domain/playback/playback-state'
+import {
+  type ActiveWorkout,
+  createPlaybackState,
+  type PlaybackState,
+  type PlaybackStatus,
+} from '@/mobile/domain/playback/playback-state'
 import { getNextTickMs, type PlaybackEvent, reducePlayback } from '@/mobile/domain/playback/reduce-playback'
 
 /** Components subscribe with `useStore` and a selector, so a tick renders only what it changes. */
@@ -52,4 +57,9 @@ export function usePlayback(activeWorkout: ActiveWorkout, onCue: (cue: Cue) => v
   }, [store, dispatch])
 
   return { store, dispatch }
+}
+
+/** The store is created paused and `usePlayback` resumes it after the first frame, which must not show a pause. */
+export function useDisplayedStatus(store: PlaybackStore): PlaybackStatus {
+  return useStore(store, state => (state === store.getInitialState() ? 'running' : state.status))
 }

@@ -22,7 +22,7 @@ export function useRoutineEditor(initialRoutine: Routine): RoutineEditor {
   const [routine, setRoutine] = useState(initialRoutine)
   const [savedSteps, setSavedSteps] = useState(initialRoutine.steps)
   const exercises = useExerciseMap()
-  const { recentRoutineExerciseIds, generateDraft, storeDraft } = useGenerator()
+  const { recentRoutineExerciseIds, createAndStoreDraft, storeDraft } = useGenerator()
   const { mutateAsync } = useMutation(
     useTRPC().routines.save.mutationOptions({
       meta: INLINE_ERROR_META,
@@ -40,7 +40,7 @@ export function useRoutineEditor(initialRoutine: Routine): RoutineEditor {
       if (!routine.saved) storeDraft(editedRoutine)
     },
     regenerateRoutine() {
-      const draft = generateDraft(routine.settings)
+      const draft = createAndStoreDraft(routine.settings)
       if (draft) setRoutine(draft)
     },
     async saveRoutine(name) {

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { useEffect, useRef } from 'react'
 import { AccessibilityInfo, Platform } from 'react-native'
 
 /** On iOS the message is queued, because the speech that follows a change of screen would cut it off. */
@@ -14,7 +14,10 @@ export function announceMessage(message: string): void {
  */
 export function useLiveRegion(message: string | undefined): void {
   const isFocused = useIsFocused()
+  const lastMessage = useRef<string>(undefined)
   useEffect(() => {
-    if (Platform.OS === 'ios' && isFocused && message !== undefined) announceMessage(message)
+    if (!isFocused || message === lastMessage.current) return
+    lastMessage.current = message
+    if (Platform.OS === 'ios' && message !== undefined) announceMessage(message)
   }, [isFocused, message])
 }

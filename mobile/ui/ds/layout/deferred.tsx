@@ -1,7 +1,12 @@
 import { type PropsWithChildren, type ReactNode, useDeferredValue } from 'react'
 
-/** Mounts `children` in a background render after the first frame, unless `isUrgent`. That render yields to taps. */
+/** False in the caller's first frame. It becomes true in a background render, which input can interrupt. */
+export function useIsAfterFirstFrame(): boolean {
+  return useDeferredValue(true, false)
+}
+
+/** Mounts `children` after the first frame, in a background render, unless `isUrgent`. */
 export function Deferred({ isUrgent = false, children }: PropsWithChildren<{ isUrgent?: boolean }>): ReactNode {
-  const isDue = useDeferredValue(true, false)
-  return isUrgent || isDue ? children : null
+  const isAfterFirstFrame = useIsAfterFirstFrame()
+  return isUrgent || isAfterFirstFrame ? children : null
 }

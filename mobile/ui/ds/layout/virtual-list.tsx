@@ -16,7 +16,7 @@ const DRAW_DISTANCE = 150
 /** By default FlashList holds the visible item in place, which scrolls a filtered list away from its top. */
 const NO_SCROLL_ANCHORING = { disabled: true }
 
-/** A virtualized list. It mounts and updates in background renders, so that it never delays the answer to a tap. */
+/** A virtualized list. It mounts and updates in background renders, so that it never delays the first frame after a tap. */
 export function VirtualList<Item>({ data, placeholder, ...listProps }: VirtualListProps<Item>): ReactNode {
   const items = useDeferredValue<readonly Item[] | null>(data, null)
   if (items === null) return <View style={[layoutStyles.fill, listProps.contentContainerStyle]}>{placeholder}</View>

@@ -8,7 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { theme } from '@/mobile/theme/theme'
 import { IconButton } from '@/mobile/ui/ds/buttons/icon-button'
-import { Deferred } from '@/mobile/ui/ds/layout/deferred'
+import { useIsAfterFirstFrame } from '@/mobile/ui/ds/layout/deferred'
 import { Caption, Heading } from '@/mobile/ui/ds/typography/text'
 
 type SheetProps = PropsWithChildren<{ title: string; subtitle?: string; onClose: () => void }>
@@ -18,26 +18,15 @@ const DISMISS_DISTANCE = 80
 const DISMISS_VELOCITY = 800
 
 /** A bottom sheet, open while mounted. Dragging its header down, the backdrop and Android back close it. */
-export function Sheet(props: SheetProps): ReactNode {
-  const { title, onClose } = props
-  return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      {/* On Android a modal is a separate window, which needs its own gesture root. */}
-      <GestureHandlerRootView style={styles.overlay}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <Deferred>
-          <SlidingPanel {...props} />
-        </Deferred>
-      </GestureHandlerRootView>
-    </Modal>
-  )
-}
-
-function SlidingPanel({ title, subtitle, onClose, children }: SheetProps): ReactNode {
+export function Sheet({ title, subtitle, onClose, children }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets()
   const offsetY = useSharedValue(useWindowDimensions().height / 2)
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }))
-  useEffect(() => offsetY.set(withTiming(0, SLIDE)), [offsetY])
+  // The first frame shows the backdrop. The sheet slides in once its content has given it its height.
+  const hasContent = useIsAfterFirstFrame()
+  useEffect(() => {
+    if (hasContent) offsetY.set(withTiming(0, SLIDE))
+  }, [hasContent, offsetY])
 
   const dragGesture = Gesture.Pan()
     .activeOffsetY(10)
@@ -48,26 +37,32 @@ function SlidingPanel({ title, subtitle, onClose, children }: SheetProps): React
     })
 
   return (
-    <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
-      <GestureDetector gesture={dragGesture}>
-        <View style={styles.header}>
-          <View style={styles.handle} />
-          <View style={styles.titleRow}>
-            <View style={styles.titleText}>
-              <Heading>{title}</Heading>
-              {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      {/* On Android a modal is a separate window, which needs its own gesture root. */}
+      <GestureHandlerRootView style={styles.overlay}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Animated.View onAccessibilityEscape={onClose} style={[styles.sheet, slideStyle]}>
+          <GestureDetector gesture={dragGesture}>
+            <View style={styles.header}>
+              <View style={styles.handle} />
+              <View style={styles.titleRow}>
+                <View style={styles.titleText}>
+                  <Heading>{title}</Heading>
+                  {subtitle !== undefined && <Caption>{subtitle}</Caption>}
+                </View>
+                <IconButton label="Close" icon={X} tone="secondary" onPress={onClose} />
+              </View>
             </View>
-            <IconButton label="Close" icon={X} tone="secondary" onPress={onClose} />
-          </View>
-        </View>
-      </GestureDetector>
-      <ScrollView
-        tabIndex={0}
-        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + theme.spacing.lg }]}
-      >
-        {children}
-      </ScrollView>
-    </Animated.View>
+          </GestureDetector>
+          <ScrollView
+            tabIndex={0}
+            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + theme.spacing.lg }]}
+          >
+            {hasContent && children}
+          </ScrollView>
+        </Animated.View>
+      </GestureHandlerRootView>
+    </Modal>
   )
 }
 
