@@ -17,7 +17,7 @@ export type DraftGenerator = {
   recentRoutineExerciseIds: string[][]
   /** Draws a random draft and does not store it. The function changes whenever the candidates or the variety history do. */
   createDraft: (settings: GeneratorSettings) => { ok: true; routine: Routine } | FailedResult
-  /** Does not wait for the write. Returns null, and shows why, when there is none. */
+  /** Does not wait for the write. Returns null, and shows an error toast, when `settings` allow no routine. */
   createAndStoreDraft: (settings: GeneratorSettings) => Routine | null
   storeDraft: (draft: Routine) => void
 }
@@ -42,7 +42,7 @@ export function useGenerator(): DraftGenerator {
   )
 
   function storeDraft(routine: Routine): void {
-    // The procedure validates its input before it yields, so it starts after the next frame.
+    // The procedure validates its input synchronously. The timeout keeps that out of the tap's first frame.
     setTimeout(() => mutate({ ...routine, saved: false }))
   }
 

@@ -10,7 +10,7 @@ import { useStackNavigation } from '@/mobile/ui/root/routes'
 import { formatClock } from '@/mobile/ui/text/format'
 import { REMOVED_EXERCISE_LABEL } from '@/mobile/ui/text/labels'
 
-/** `exercise` is undefined when the custom exercise was deleted after the session. */
+/** `exercise` is null when the custom exercise was deleted after the session. */
 export function SessionStepRow(props: { exercise: Exercise | null; durationSec: number }): ReactNode {
   const { exercise, durationSec } = props
   const navigation = useStackNavigation()

@@ -3,7 +3,7 @@ import { useEffect } from 'react'
 import { usePorts } from '@/mobile/ui/data/ports-context'
 import { useAppSettings } from '@/mobile/ui/data/use-app-settings'
 
-/** Applies the silent-mode setting from launch. That is asynchronous, and a tone can be due as the Player mounts. */
+/** Applies `playInSilentMode` from launch: `configureAudio` is asynchronous, and a tone can be due as the Player mounts. */
 export function AudioSession(): null {
   const { cues } = usePorts()
   const { playInSilentMode } = useAppSettings()

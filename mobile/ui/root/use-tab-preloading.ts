@@ -4,7 +4,7 @@ import { useCallback, useRef } from 'react'
 import type { TabRoutes } from '@/mobile/ui/root/routes'
 
 const PRELOADED_TABS: (keyof TabRoutes)[] = ['Exercises', 'Saved', 'Stretch', 'MyExercises']
-/** Leaves the JavaScript thread free for taps between two tabs. */
+/** Keeps the JavaScript thread idle between two preloads, so that it can handle input. */
 const PRELOAD_INTERVAL_MS = 600
 
 /** Mounts the other tabs one at a time while the calling tab is shown, so that their first visit is as quick as any. */
